@@ -1,0 +1,3 @@
+import type { RefusalTable } from '../api/refusalTable';
+
+export const shopRefusals = {} as const satisfies RefusalTable;

@@ -1,0 +1,3 @@
+import type { RefusalTable } from '../api/refusalTable';
+
+export const uicRefusals = {} as const satisfies RefusalTable;
