@@ -1,0 +1,58 @@
+import { Category } from '@halbeej/core/catalogue/categories';
+import { type Quantity, Toxicity } from '@halbeej/core/catalogue/productInput';
+import type { Crop, Soil } from '@halbeej/core/values/farming';
+import type { Bilingual } from '@halbeej/core/values/language';
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  check,
+  integer,
+  jsonb,
+  numeric,
+  pgTable,
+  text,
+  uniqueIndex,
+} from 'drizzle-orm/pg-core';
+import { isOneOf, moment, paise, primaryId } from '../platform/columns';
+
+export const products = pgTable(
+  'products',
+  {
+    ...primaryId,
+    sku: text(),
+    category: text().$type<Category>().notNull(),
+    name: jsonb().$type<Bilingual>().notNull(),
+    description: jsonb().$type<Bilingual>().notNull(),
+    brand: text().notNull(),
+    maker: text().notNull(),
+    originCountry: text().notNull(),
+    packSize: text().notNull(),
+    familyKey: text(),
+    pricePaise: paise().notNull(),
+    mrpPaise: paise().notNull(),
+    images: jsonb().$type<string[]>().notNull(),
+    specs: jsonb().$type<{ key: Bilingual; value: Bilingual }[]>().notNull(),
+    suitableCrops: text().array().$type<Crop[]>().notNull(),
+    suitableSoils: text().array().$type<Soil[]>().notNull(),
+    dosePerAcre: jsonb().$type<Quantity>(),
+    activeIngredient: jsonb().$type<Bilingual>(),
+    toxicity: text().$type<Toxicity>(),
+    hsn: text(),
+    gstRatePct: numeric({ mode: 'number', precision: 4, scale: 2 }),
+    callToOrder: boolean().notNull(),
+    active: boolean().notNull(),
+    ratingSum: integer().notNull().default(0),
+    ratingCount: integer().notNull().default(0),
+    /** Raised by each staff edit, so that an edit made on a stale copy can be refused. */
+    version: integer().notNull().default(1),
+    createdAt: moment().notNull(),
+  },
+  (t) => [
+    uniqueIndex('products_sku').on(sql`lower(${t.sku})`),
+    check('products_category', isOneOf(t.category, Category.options)),
+    check('products_toxicity', isOneOf(t.toxicity, Toxicity.options)),
+    check('products_price', sql`${t.pricePaise} between 1 and ${t.mrpPaise}`),
+    check('products_tissue_culture', sql`${t.category} <> 'tissue_culture' or ${t.callToOrder}`),
+    check('products_rating', sql`${t.ratingSum} between ${t.ratingCount} and 5 * ${t.ratingCount}`),
+  ],
+);

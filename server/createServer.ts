@@ -1,0 +1,53 @@
+import type { FastifyInstance } from 'fastify';
+import { run, type Runner } from 'graphile-worker';
+import type { Logger } from 'pino';
+import { admit } from './accounts/sessions';
+import { createHttpApp } from './http/app';
+import { mount } from './http/mount';
+import { openDatabase } from './platform/database';
+import { workerOptions } from './platform/worker';
+import type { Services, Shop } from './shop';
+import { endpoints, jobs } from './subjects';
+
+export interface ServerOptions {
+  databaseUrl: string;
+  secret: string;
+  smsPerDay: number;
+  log: Logger;
+}
+
+export interface Server {
+  app: FastifyInstance;
+  shop: Shop;
+  startJobs(): Promise<void>;
+  close(): Promise<void>;
+}
+
+/** The whole server, on a database that is already migrated. Entry points hand in the services. */
+export async function createServer(options: ServerOptions, services: Services): Promise<Server> {
+  const { databaseUrl, secret, smsPerDay, log } = options;
+  const shop: Shop = {
+    ...openDatabase(databaseUrl, log),
+    services,
+    now: () => services.clock.now(),
+    log,
+    secret,
+    smsPerDay,
+  };
+
+  const app = await createHttpApp(log);
+  mount(app, shop, (access, authorization) => admit(shop, access, authorization), endpoints);
+
+  let runner: Runner | undefined;
+  return {
+    app,
+    shop,
+    async startJobs() {
+      runner = await run(workerOptions(shop, jobs));
+    },
+    async close() {
+      await Promise.all([app.close(), runner?.stop()]);
+      await shop.pool.end();
+    },
+  };
+}

@@ -1,0 +1,3 @@
+import type { Subject } from '../http/endpoint';
+
+export const housekeepingSubject: Subject = { endpoints: [] };

@@ -1,0 +1,48 @@
+import compress from '@fastify/compress';
+import cors from '@fastify/cors';
+import etag from '@fastify/etag';
+import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
+import swagger from '@fastify/swagger';
+import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
+import type * as z from 'zod';
+import { Refusal } from '../platform/refusal';
+import { sendError } from './errors';
+
+/** Fastify with everything that does not depend on a subject. */
+export async function createHttpApp(log: FastifyBaseLogger): Promise<FastifyInstance> {
+  const app = Fastify({ loggerInstance: log, frameworkErrors: sendError });
+
+  app.setValidatorCompiler(validatorCompiler);
+  // Parsing drops every field that the contract does not name, so a spare column cannot leak.
+  app.setSerializerCompiler<z.ZodType>(
+    ({ schema }) =>
+      (reply) =>
+        JSON.stringify(schema.parse(reply)),
+  );
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler(() => {
+    throw new Refusal('not_found');
+  });
+
+  await app.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
+  // Tokens travel in a header, never a cookie, so another origin gains nothing by calling us.
+  await app.register(cors, {
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: ['date', 'etag', 'content-disposition'],
+    maxAge: 86_400,
+  });
+  await app.register(etag, { weak: true });
+  await app.register(compress, { globalDecompression: false });
+  await app.register(multipart);
+  await app.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'HalBeej API', version: '1' },
+      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: jsonSchemaTransform,
+  });
+  return app;
+}

@@ -1,0 +1,60 @@
+import { RefusalReply } from '@halbeej/core/api/refusals';
+import type { Route } from '@halbeej/core/api/route';
+import type { FastifyInstance, FastifySchema } from 'fastify';
+import * as z from 'zod';
+import type { Shop } from '../shop';
+import type { Caller, Endpoint } from './endpoint';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    caller: Caller | null;
+  }
+}
+
+/** Says who is calling, or refuses them. */
+export type Gate = (access: Route['access'], authorization?: string) => Promise<Caller | null>;
+
+function schemaOf({ summary, access, params, query, headers, body, reply }: Route): FastifySchema {
+  const success = 'file' in reply ? { content: { [reply.file]: { schema: z.file() } } } : reply;
+  return {
+    summary,
+    description: `Access: ${access}.`,
+    security: access === 'public' ? [] : [{ bearer: [] }],
+    ...(params && { params }),
+    ...(query && { querystring: query }),
+    ...(headers && { headers }),
+    ...(body && { body }),
+    response: { 200: success, default: RefusalReply },
+  };
+}
+
+function addRoute(app: FastifyInstance, shop: Shop, gate: Gate, { route, handle }: Endpoint): void {
+  app.route({
+    method: route.method,
+    url: route.path,
+    schema: schemaOf(route),
+    // The caller is checked before the body is read, so strangers cannot make us take uploads.
+    onRequest: async (request) => {
+      request.caller = await gate(route.access, request.headers.authorization);
+    },
+    handler: (request, reply) => {
+      const { caller: user, params, query, headers, body } = request;
+      return handle({ shop, user, params, query, headers, body, request, reply });
+    },
+  });
+}
+
+export function mount(app: FastifyInstance, shop: Shop, gate: Gate, endpoints: Endpoint[]): void {
+  app.decorateRequest('caller', null);
+  for (const endpoint of endpoints) {
+    if (!endpoint.route.rawBody) {
+      addRoute(app, shop, gate, endpoint);
+      continue;
+    }
+    void app.register(async (scope) => {
+      scope.removeAllContentTypeParsers();
+      scope.addContentTypeParser('*', { parseAs: 'buffer' }, (_, bytes, done) => done(null, bytes));
+      addRoute(scope, shop, gate, endpoint);
+    });
+  }
+}

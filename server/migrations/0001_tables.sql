@@ -1,0 +1,237 @@
+CREATE TABLE "farm_profiles" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"crops" text[] NOT NULL,
+	"soil_type" text,
+	"land_acres" double precision,
+	"district" text NOT NULL,
+	CONSTRAINT "farm_profiles_soil" CHECK ("farm_profiles"."soil_type" in ('alluvial', 'black', 'red', 'laterite', 'sandy', 'clay', 'other')),
+	CONSTRAINT "farm_profiles_acres" CHECK ("farm_profiles"."land_acres" > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"phone_hash" text PRIMARY KEY NOT NULL,
+	"code_hash" text,
+	"sent_at" timestamp (3) with time zone[] NOT NULL,
+	"failures" integer DEFAULT 0 NOT NULL,
+	"locked_until" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"phone" text NOT NULL,
+	"name" text DEFAULT '' NOT NULL,
+	"role" text DEFAULT 'buyer' NOT NULL,
+	"language" text DEFAULT 'en' NOT NULL,
+	"notifications_on" boolean DEFAULT true NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "users_phone_unique" UNIQUE("phone"),
+	CONSTRAINT "users_phone" CHECK ("users"."phone" ~ '^[+]91[6-9][0-9]{9}$'),
+	CONSTRAINT "users_role" CHECK ("users"."role" in ('buyer', 'courier', 'staff')),
+	CONSTRAINT "users_language" CHECK ("users"."language" in ('en', 'hi'))
+);
+--> statement-breakpoint
+CREATE TABLE "addresses" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"phone" text NOT NULL,
+	"pin" text NOT NULL,
+	"line" text NOT NULL,
+	"district" text NOT NULL,
+	"state" text NOT NULL,
+	"landmark" text,
+	"is_default" boolean NOT NULL,
+	CONSTRAINT "addresses_pin" CHECK ("addresses"."pin" ~ '^[1-9][0-9]{5}$'),
+	CONSTRAINT "addresses_state" CHECK ("addresses"."state" in ('Andaman and Nicobar Islands', 'Andhra Pradesh', 'Arunachal Pradesh', 'Assam', 'Bihar', 'Chandigarh', 'Chhattisgarh', 'Dadra and Nagar Haveli and Daman and Diu', 'Delhi', 'Goa', 'Gujarat', 'Haryana', 'Himachal Pradesh', 'Jammu and Kashmir', 'Jharkhand', 'Karnataka', 'Kerala', 'Ladakh', 'Lakshadweep', 'Madhya Pradesh', 'Maharashtra', 'Manipur', 'Meghalaya', 'Mizoram', 'Nagaland', 'Odisha', 'Puducherry', 'Punjab', 'Rajasthan', 'Sikkim', 'Tamil Nadu', 'Telangana', 'Tripura', 'Uttar Pradesh', 'Uttarakhand', 'West Bengal'))
+);
+--> statement-breakpoint
+CREATE TABLE "products" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"sku" text,
+	"category" text NOT NULL,
+	"name" jsonb NOT NULL,
+	"description" jsonb NOT NULL,
+	"brand" text NOT NULL,
+	"maker" text NOT NULL,
+	"origin_country" text NOT NULL,
+	"pack_size" text NOT NULL,
+	"family_key" text,
+	"price_paise" bigint NOT NULL,
+	"mrp_paise" bigint NOT NULL,
+	"images" jsonb NOT NULL,
+	"specs" jsonb NOT NULL,
+	"suitable_crops" text[] NOT NULL,
+	"suitable_soils" text[] NOT NULL,
+	"dose_per_acre" jsonb,
+	"active_ingredient" jsonb,
+	"toxicity" text,
+	"hsn" text,
+	"gst_rate_pct" numeric(4, 2),
+	"call_to_order" boolean NOT NULL,
+	"active" boolean NOT NULL,
+	"rating_sum" integer DEFAULT 0 NOT NULL,
+	"rating_count" integer DEFAULT 0 NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "products_category" CHECK ("products"."category" in ('seeds', 'fertilizers', 'pesticides', 'machinery', 'tissue_culture')),
+	CONSTRAINT "products_toxicity" CHECK ("products"."toxicity" in ('red', 'yellow', 'blue', 'green')),
+	CONSTRAINT "products_price" CHECK ("products"."price_paise" between 1 and "products"."mrp_paise"),
+	CONSTRAINT "products_tissue_culture" CHECK ("products"."category" <> 'tissue_culture' or "products"."call_to_order"),
+	CONSTRAINT "products_rating" CHECK ("products"."rating_sum" between "products"."rating_count" and 5 * "products"."rating_count")
+);
+--> statement-breakpoint
+CREATE TABLE "changes" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"kind" text NOT NULL,
+	"subject_id" uuid NOT NULL,
+	"before" text NOT NULL,
+	"after" text NOT NULL,
+	"reason" text,
+	"note" text,
+	"author_id" uuid,
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "changes_kind" CHECK ("changes"."kind" in ('price', 'mrp', 'stock', 'role'))
+);
+--> statement-breakpoint
+CREATE TABLE "idempotency_keys" (
+	"user_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"request_hash" text NOT NULL,
+	"record_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "idempotency_keys_pk" PRIMARY KEY("user_id","key")
+);
+--> statement-breakpoint
+CREATE TABLE "pictures" (
+	"hash" text PRIMARY KEY NOT NULL,
+	"thumbnail" "bytea" NOT NULL,
+	"detail" "bytea" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"about_kind" text NOT NULL,
+	"about_id" uuid NOT NULL,
+	"title" jsonb NOT NULL,
+	"body" jsonb NOT NULL,
+	"is_read" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "notifications_kind" CHECK ("notifications"."about_kind" in ('order', 'recharge', 'rental', 'ticket'))
+);
+--> statement-breakpoint
+CREATE TABLE "offer_products" (
+	"offer_id" uuid NOT NULL,
+	"product_id" uuid NOT NULL,
+	CONSTRAINT "offer_products_pk" PRIMARY KEY("offer_id","product_id")
+);
+--> statement-breakpoint
+CREATE TABLE "offers" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"title" jsonb NOT NULL,
+	"banner_image" text,
+	"coupon_code" text,
+	"uses_per_buyer" integer,
+	"discount_pct" integer NOT NULL,
+	"shop_wide" boolean DEFAULT false NOT NULL,
+	"is_deal_of_day" boolean DEFAULT false NOT NULL,
+	"starts_at" timestamp (3) with time zone NOT NULL,
+	"ends_at" timestamp (3) with time zone NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	CONSTRAINT "offers_coupon_code" UNIQUE("coupon_code"),
+	CONSTRAINT "offers_discount" CHECK ("offers"."discount_pct" between 1 and 90),
+	CONSTRAINT "offers_period" CHECK ("offers"."starts_at" < "offers"."ends_at"),
+	CONSTRAINT "offers_uses" CHECK ("offers"."uses_per_buyer" > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "order_events" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"order_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"reason" text,
+	"author_id" uuid,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "order_lines" (
+	"order_id" uuid NOT NULL,
+	"product_id" uuid NOT NULL,
+	"name" jsonb NOT NULL,
+	"pack_size" text NOT NULL,
+	"image" text,
+	"qty" integer NOT NULL,
+	"price_paise" bigint NOT NULL,
+	"sale_price_paise" bigint NOT NULL,
+	"hsn" text,
+	"gst_rate_pct" numeric(4, 2),
+	"lot_number" text,
+	CONSTRAINT "order_lines_pk" PRIMARY KEY("order_id","product_id")
+);
+--> statement-breakpoint
+CREATE TABLE "orders" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid,
+	"number" text NOT NULL,
+	"status" text NOT NULL,
+	"payment_method" text NOT NULL,
+	"subtotal_paise" bigint NOT NULL,
+	"discount_paise" bigint NOT NULL,
+	"delivery_paise" bigint NOT NULL,
+	"total_paise" bigint NOT NULL,
+	"coupon_code" text,
+	"address_snapshot" jsonb NOT NULL,
+	"eta_date" date NOT NULL,
+	"courier_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "orders_number_unique" UNIQUE("number"),
+	CONSTRAINT "orders_status" CHECK ("orders"."status" in ('pending_payment', 'placed', 'confirmed', 'shipped', 'out_for_delivery', 'delivered', 'cancelled', 'payment_failed')),
+	CONSTRAINT "orders_total" CHECK ("orders"."total_paise" = "orders"."subtotal_paise" - "orders"."discount_paise" + "orders"."delivery_paise")
+);
+--> statement-breakpoint
+CREATE TABLE "sms_days" (
+	"day" date PRIMARY KEY NOT NULL,
+	"sent" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "stock_levels" (
+	"product_id" uuid PRIMARY KEY NOT NULL,
+	"on_hand" integer NOT NULL,
+	"held" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "stock_levels_never_oversold" CHECK ("stock_levels"."held" between 0 and "stock_levels"."on_hand")
+);
+--> statement-breakpoint
+ALTER TABLE "farm_profiles" ADD CONSTRAINT "farm_profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "addresses" ADD CONSTRAINT "addresses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "changes" ADD CONSTRAINT "changes_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "offer_products" ADD CONSTRAINT "offer_products_offer_id_offers_id_fk" FOREIGN KEY ("offer_id") REFERENCES "public"."offers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "offer_products" ADD CONSTRAINT "offer_products_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_events" ADD CONSTRAINT "order_events_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_events" ADD CONSTRAINT "order_events_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_lines" ADD CONSTRAINT "order_lines_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_lines" ADD CONSTRAINT "order_lines_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_courier_id_users_id_fk" FOREIGN KEY ("courier_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stock_levels" ADD CONSTRAINT "stock_levels_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "users_team" ON "users" USING btree ("role") WHERE "users"."role" <> 'buyer';--> statement-breakpoint
+CREATE INDEX "addresses_by_user" ON "addresses" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "addresses_one_default" ON "addresses" USING btree ("user_id") WHERE "addresses"."is_default";--> statement-breakpoint
+CREATE UNIQUE INDEX "products_sku" ON "products" USING btree (lower("sku"));--> statement-breakpoint
+CREATE INDEX "changes_by_subject" ON "changes" USING btree ("subject_id","id");--> statement-breakpoint
+CREATE INDEX "changes_by_kind" ON "changes" USING btree ("kind","id");--> statement-breakpoint
+CREATE INDEX "changes_by_author" ON "changes" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "idempotency_keys_by_age" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "notifications_by_user" ON "notifications" USING btree ("user_id","id");--> statement-breakpoint
+CREATE INDEX "offer_products_by_product" ON "offer_products" USING btree ("product_id");--> statement-breakpoint
+CREATE INDEX "offers_by_end" ON "offers" USING btree ("ends_at");--> statement-breakpoint
+CREATE INDEX "order_events_by_order" ON "order_events" USING btree ("order_id","id");--> statement-breakpoint
+CREATE INDEX "orders_by_user" ON "orders" USING btree ("user_id","id");

@@ -1,0 +1,66 @@
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import pg from 'pg';
+import type { Logger } from 'pino';
+
+export type Db = NodePgDatabase;
+
+declare const inTransaction: unique symbol;
+/** A function that takes a `Tx` must not run outside a transaction. */
+export type Tx = Db & { [inTransaction]: true };
+
+export interface Database {
+  pool: pg.Pool;
+  db: Db;
+  transaction<T>(work: (tx: Tx) => Promise<T>): Promise<T>;
+}
+
+export function openDatabase(url: string, log: Logger): Database {
+  const pool = new pg.Pool({
+    connectionString: url,
+    connectionTimeoutMillis: 10_000,
+    statement_timeout: 30_000,
+    idle_in_transaction_session_timeout: 60_000,
+  });
+  const onLostConnection = (err: Error): void => log.warn({ err }, 'database connection lost');
+  pool.on('error', onLostConnection);
+  // The pool listens to idle clients only, and an error that nobody hears ends the process.
+  pool.on('connect', (client) => client.on('error', onLostConnection));
+
+  // One Drizzle handle per connection, so that `prepared` also pays off inside transactions.
+  const handles = new WeakMap<pg.PoolClient, Db>();
+
+  return {
+    pool,
+    db: drizzle(pool, { casing: 'snake_case' }),
+    async transaction(work) {
+      const client = await pool.connect();
+      const handle = handles.get(client) ?? drizzle(client, { casing: 'snake_case' });
+      handles.set(client, handle);
+      try {
+        return await handle.transaction(() => work(handle as Tx));
+      } finally {
+        client.release();
+      }
+    },
+  };
+}
+
+/** Builds a hot query once per handle: Drizzle takes longer to build a query than to run it. */
+export function prepared<Query>(build: (db: Db) => Query): (db: Db) => Query {
+  const built = new WeakMap<Db, Query>();
+  return (db) => {
+    if (!built.has(db)) built.set(db, build(db));
+    return built.get(db) as Query;
+  };
+}
+
+/** The row of a query that always returns one. */
+export function only<Row>([row]: Row[]): Row {
+  if (!row) throw new Error('The query returned no row');
+  return row;
+}
+
+export function violates(error: unknown, constraint: string): boolean {
+  const cause = error instanceof Error ? error.cause : undefined;
+  return cause instanceof pg.DatabaseError && cause.constraint === constraint;
+}

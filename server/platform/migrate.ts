@@ -1,0 +1,20 @@
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { migrate as applyMigrations } from 'drizzle-orm/node-postgres/migrator';
+import { runMigrations as migrateJobTables } from 'graphile-worker';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import { serverFile } from '../files';
+import { workerLogger } from './worker';
+
+export async function migrate(databaseUrl: string, log: Logger): Promise<void> {
+  const client = new pg.Client(databaseUrl);
+  await client.connect();
+  try {
+    // Servers that start together take turns. Closing the connection frees the lock.
+    await client.query(`select pg_advisory_lock(hashtext('halbeej.migrate'))`);
+    await migrateJobTables({ connectionString: databaseUrl, logger: workerLogger(log) });
+    await applyMigrations(drizzle(client), { migrationsFolder: serverFile('migrations') });
+  } finally {
+    await client.end();
+  }
+}

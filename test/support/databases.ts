@@ -1,0 +1,15 @@
+import { randomBytes } from 'node:crypto';
+import { administer, localDatabaseUrl, siblingUrl } from '@halbeej/dev-server/localDatabase';
+
+const serverUrl = process.env.DATABASE_URL ?? localDatabaseUrl('postgres');
+
+/** A throw-away database beside the one that `DATABASE_URL` names, which is left untouched. */
+export async function createScratchDatabase(template = 'template0') {
+  const name = `halbeej_test_${randomBytes(6).toString('hex')}`;
+  await administer(serverUrl, `create database ${name} template ${template} encoding 'UTF8'`);
+  return {
+    name,
+    url: siblingUrl(serverUrl, name),
+    drop: () => administer(serverUrl, `drop database ${name} with (force)`),
+  };
+}
