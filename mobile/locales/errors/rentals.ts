@@ -1,0 +1,4 @@
+import type { rentalRefusals } from '@halbeej/core/rentals/refusals';
+import type { RefusalStrings } from '../strings';
+
+export const rentalErrors: RefusalStrings<typeof rentalRefusals> = { en: {}, hi: {} };

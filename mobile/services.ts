@@ -1,0 +1,34 @@
+import type { NoticeKind } from '@halbeej/core/notifications/kinds';
+import type { OnlineMethod } from '@halbeej/core/orders/paymentMethods';
+
+export type PaymentOutcome = 'success' | 'failed' | 'cancelled';
+
+export interface PaymentGateway {
+  /**
+   * Opens the provider's sheet for an order or a recharge. The outcome is only a report: the
+   * server asks the provider before it believes that money arrived.
+   */
+  pay(orderId: string, method: OnlineMethod): Promise<PaymentOutcome>;
+}
+
+export interface NotifierMessage {
+  about: { kind: NoticeKind; id: string };
+  /** True when the person tapped the notification, false when it only arrived. */
+  opened: boolean;
+}
+
+export interface Notifier {
+  requestPermission(): Promise<'granted' | 'denied'>;
+  /** The token by which the server's push sender reaches this phone. */
+  registerDevice(): Promise<string>;
+  /** Gives the function that stops listening. */
+  onMessage(handler: (message: NotifierMessage) => void): () => void;
+}
+
+/** The outside world, handed in by an entry point. A missing service hides its feature. */
+export interface Services {
+  apiUrl: string;
+  payments?: PaymentGateway;
+  notifier?: Notifier;
+  clock: { now(): Date };
+}

@@ -1,0 +1,23 @@
+import type { User } from '@halbeej/core/accounts/api';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+export interface Session {
+  token: string | null;
+  user: User | null;
+}
+
+const guest: Session = { token: null, user: null };
+
+export const session = createSlice({
+  name: 'session',
+  initialState: guest,
+  reducers: {
+    signedIn: (_, { payload }: PayloadAction<{ token: string; user: User }>) => payload,
+    userChanged: (state, { payload }: PayloadAction<User>) => {
+      if (state.user?.id === payload.id) state.user = payload;
+    },
+    signedOut: () => guest,
+  },
+});
+
+export const { signedIn, userChanged, signedOut } = session.actions;
