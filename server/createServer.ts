@@ -3,8 +3,11 @@ import { run, type Runner } from 'graphile-worker';
 import type { Logger } from 'pino';
 import { admit } from './accounts/sessions';
 import { createHttpApp } from './http/app';
+import { applyLimits, type Limits } from './http/limits';
 import { mount } from './http/mount';
+import { serveWebApp } from './http/webApp';
 import { openDatabase } from './platform/database';
+import { withDeadlines } from './platform/deadlines';
 import { workerOptions } from './platform/worker';
 import type { Services, Shop } from './shop';
 import { endpoints, jobs } from './subjects';
@@ -14,6 +17,11 @@ export interface ServerOptions {
   secret: string;
   smsPerDay: number;
   log: Logger;
+  /** The folder of the app's web export, when this server is to serve it. */
+  webRoot?: string;
+  /** The proxies whose `X-Forwarded-For` is believed. */
+  trustProxy?: string;
+  limits?: Limits;
 }
 
 export interface Server {
@@ -25,17 +33,19 @@ export interface Server {
 
 /** The whole server, on a database that is already migrated. Entry points hand in the services. */
 export async function createServer(options: ServerOptions, services: Services): Promise<Server> {
-  const { databaseUrl, secret, smsPerDay, log } = options;
+  const { databaseUrl, secret, smsPerDay, log, webRoot, trustProxy, limits } = options;
   const shop: Shop = {
     ...openDatabase(databaseUrl, log),
-    services,
+    services: withDeadlines(services),
     now: () => services.clock.now(),
     log,
     secret,
     smsPerDay,
   };
 
-  const app = await createHttpApp(log);
+  const app = await createHttpApp(log, trustProxy);
+  if (limits) await applyLimits(app, shop.pool, limits);
+  if (webRoot) await serveWebApp(app, webRoot);
   mount(app, shop, (access, authorization) => admit(shop, access, authorization), endpoints);
 
   let runner: Runner | undefined;

@@ -1,18 +1,33 @@
+import { randomUUID } from 'node:crypto';
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import etag from '@fastify/etag';
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
+import { MINUTE } from '@halbeej/core/values/time';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 import type * as z from 'zod';
 import { Refusal } from '../platform/refusal';
 import { sendError } from './errors';
+import { RequestLog } from './requestLog';
 
 /** Fastify with everything that does not depend on a subject. */
-export async function createHttpApp(log: FastifyBaseLogger): Promise<FastifyInstance> {
-  const app = Fastify({ loggerInstance: log, frameworkErrors: sendError });
+export async function createHttpApp(
+  log: FastifyBaseLogger,
+  trustProxy?: string,
+): Promise<FastifyInstance> {
+  const app = Fastify({
+    loggerInstance: log,
+    logController: new RequestLog(),
+    genReqId: () => randomUUID(),
+    frameworkErrors: sendError,
+    trustProxy,
+    // Long enough for a large spreadsheet on a slow link.
+    requestTimeout: 10 * MINUTE,
+    // Requests on open connections are finished during a shutdown, since the database closes last.
+    return503OnClosing: false,
+  });
 
   app.setValidatorCompiler(validatorCompiler);
   // Parsing drops every field that the contract does not name, so a spare column cannot leak.
@@ -26,7 +41,6 @@ export async function createHttpApp(log: FastifyBaseLogger): Promise<FastifyInst
     throw new Refusal('not_found');
   });
 
-  await app.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
   // Tokens travel in a header, never a cookie, so another origin gains nothing by calling us.
   await app.register(cors, {
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],

@@ -34,7 +34,10 @@ function addRoute(app: FastifyInstance, shop: Shop, gate: Gate, { route, handle 
     url: route.path,
     schema: schemaOf(route),
     // The caller is checked before the body is read, so strangers cannot make us take uploads.
-    onRequest: async (request) => {
+    onRequest: async (request, reply) => {
+      // A browser's cache would keep one buyer's replies for the next person on the phone.
+      reply.header('cache-control', request.headers.authorization ? 'no-store' : 'no-cache');
+      reply.header('x-content-type-options', 'nosniff');
       request.caller = await gate(route.access, request.headers.authorization);
     },
     handler: (request, reply) => {

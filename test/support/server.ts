@@ -1,6 +1,6 @@
 import { ClockStandIn } from '@halbeej/dev-server/standIns/clock';
 import { SmsStandIn } from '@halbeej/dev-server/standIns/sms';
-import { createServer } from '@halbeej/server/createServer';
+import { createServer, type ServerOptions } from '@halbeej/server/createServer';
 import { createLog } from '@halbeej/server/platform/log';
 import { workerOptions } from '@halbeej/server/platform/worker';
 import type { Services } from '@halbeej/server/shop';
@@ -9,12 +9,16 @@ import { runOnce } from 'graphile-worker';
 import { apiClient } from './client';
 
 /** The real server on stand-ins. Its jobs run only when a test asks. */
-export async function startTestServer(databaseUrl: string, services: Partial<Services> = {}) {
+export async function startTestServer(
+  databaseUrl: string,
+  services: Partial<Services> = {},
+  options: Partial<ServerOptions> = {},
+) {
   const sms = new SmsStandIn();
   const clock = new ClockStandIn();
   const log = createLog(process.env.TEST_LOG ? 'warn' : 'silent');
   const server = await createServer(
-    { databaseUrl, secret: 'a secret for tests', smsPerDay: 10_000, log },
+    { databaseUrl, secret: 'a secret for tests', smsPerDay: 10_000, log, ...options },
     { sms, clock, ...services },
   );
   const sql = async (text: string, values?: unknown[]) =>
