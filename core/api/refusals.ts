@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { accountRefusals } from '../accounts/refusals';
+import { cartRefusals } from '../cart/refusals';
 import { catalogueRefusals } from '../catalogue/refusals';
 import { orderRefusals } from '../orders/refusals';
 import { rentalRefusals } from '../rentals/refusals';
@@ -26,6 +27,7 @@ export const generalRefusals = {
 export const refusals = {
   ...generalRefusals,
   ...accountRefusals,
+  ...cartRefusals,
   ...catalogueRefusals,
   ...orderRefusals,
   ...rentalRefusals,

@@ -1,6 +1,7 @@
 import type { Language } from '@halbeej/core/values/language';
 import type { Problem } from '@/store/problem';
 import { accountErrors } from './accounts';
+import { cartErrors } from './cart';
 import { catalogueErrors } from './catalogue';
 import { orderErrors } from './orders';
 import { rentalErrors } from './rentals';
@@ -15,6 +16,7 @@ function errorsIn(language: Language): Record<Problem['code'], string> {
   return {
     ...generalErrors[language],
     ...accountErrors[language],
+    ...cartErrors[language],
     ...catalogueErrors[language],
     ...orderErrors[language],
     ...rentalErrors[language],
