@@ -18,7 +18,8 @@ export const ProductCard = z.object({
   /** After the best automatic offer: the price shown. */
   salePricePaise: z.number(),
   offerEndsAt: Instant.nullable(),
-  isDealOfDay: z.boolean(),
+  /** Set while the product is a deal of the day. */
+  dealEndsAt: Instant.nullable(),
   /** Units on hand less those held by open payments. */
   stock: z.number(),
   callToOrder: z.boolean(),

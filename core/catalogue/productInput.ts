@@ -63,3 +63,6 @@ export const NewProduct = ProductFields.extend({
   ...because('price_above_mrp'),
 });
 export type NewProduct = z.output<typeof NewProduct>;
+
+/** The version of the record that an edit was made on. */
+export const Version = z.int32().min(1);

@@ -1,10 +1,12 @@
 import type { NewProduct } from '@halbeej/core/catalogue/productInput';
 import { type Author, recordChanges } from '../history/record';
+import { lockPrices, reprice } from '../offers/reprice';
 import { only, type Tx } from '../platform/database';
 import { stockLevels } from '../stock/tables';
 import { products } from './tables';
 
 export async function createProduct(tx: Tx, author: Author, input: NewProduct): Promise<string> {
+  await lockPrices(tx, 'products');
   const { stock, ...fields } = input;
   const callToOrder = fields.callToOrder || fields.category === 'tissue_culture';
   const { id } = only(
@@ -17,5 +19,6 @@ export async function createProduct(tx: Tx, author: Author, input: NewProduct): 
   await recordChanges(tx, author, [
     { kind: 'stock', subjectId: id, before: '0', after: String(stock), reason: 'opening' },
   ]);
+  await reprice(tx, [id], author.at);
   return id;
 }

@@ -6,6 +6,8 @@ import { sql } from 'drizzle-orm';
 import {
   boolean,
   check,
+  doublePrecision,
+  index,
   integer,
   jsonb,
   numeric,
@@ -43,12 +45,19 @@ export const products = pgTable(
     active: boolean().notNull(),
     ratingSum: integer().notNull().default(0),
     ratingCount: integer().notNull().default(0),
+    /** The average as buyers see it, to one decimal. Zero stands for no reviews, and sorts last. */
+    rating: doublePrecision()
+      .notNull()
+      .generatedAlwaysAs(sql`round(rating_sum::numeric / greatest(rating_count, 1), 1)`),
     /** Raised by each staff edit, so that an edit made on a stale copy can be refused. */
     version: integer().notNull().default(1),
     createdAt: moment().notNull(),
   },
   (t) => [
     uniqueIndex('products_sku').on(sql`lower(${t.sku})`),
+    index('products_by_family')
+      .on(t.familyKey)
+      .where(sql`${t.familyKey} is not null`),
     check('products_category', isOneOf(t.category, Category.options)),
     check('products_toxicity', isOneOf(t.toxicity, Toxicity.options)),
     check('products_price', sql`${t.pricePaise} between 1 and ${t.mrpPaise}`),

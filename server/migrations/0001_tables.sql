@@ -85,6 +85,7 @@ CREATE TABLE "products" (
 	"active" boolean NOT NULL,
 	"rating_sum" integer DEFAULT 0 NOT NULL,
 	"rating_count" integer DEFAULT 0 NOT NULL,
+	"rating" double precision GENERATED ALWAYS AS (round(rating_sum::numeric / greatest(rating_count, 1), 1)) STORED NOT NULL,
 	"version" integer DEFAULT 1 NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "products_category" CHECK ("products"."category" in ('seeds', 'fertilizers', 'pesticides', 'machinery', 'tissue_culture')),
@@ -154,8 +155,20 @@ CREATE TABLE "offers" (
 	"version" integer DEFAULT 1 NOT NULL,
 	CONSTRAINT "offers_coupon_code" UNIQUE("coupon_code"),
 	CONSTRAINT "offers_discount" CHECK ("offers"."discount_pct" between 1 and 90),
-	CONSTRAINT "offers_period" CHECK ("offers"."starts_at" < "offers"."ends_at"),
+	CONSTRAINT "offers_period" CHECK ("offers"."starts_at" <= "offers"."ends_at"),
+	CONSTRAINT "offers_deal" CHECK (not "offers"."is_deal_of_day" or "offers"."coupon_code" is null),
 	CONSTRAINT "offers_uses" CHECK ("offers"."uses_per_buyer" > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "shelf_prices" (
+	"product_id" uuid NOT NULL,
+	"valid_from" timestamp (3) with time zone NOT NULL,
+	"valid_until" timestamp (3) with time zone NOT NULL,
+	"category" text NOT NULL,
+	"sale_price_paise" bigint NOT NULL,
+	"offer_ends_at" timestamp (3) with time zone,
+	"deal_ends_at" timestamp (3) with time zone,
+	CONSTRAINT "shelf_prices_pk" PRIMARY KEY("product_id","valid_until")
 );
 --> statement-breakpoint
 CREATE TABLE "order_events" (
@@ -223,6 +236,7 @@ ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "offer_products" ADD CONSTRAINT "offer_products_offer_id_offers_id_fk" FOREIGN KEY ("offer_id") REFERENCES "public"."offers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "offer_products" ADD CONSTRAINT "offer_products_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shelf_prices" ADD CONSTRAINT "shelf_prices_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_events" ADD CONSTRAINT "order_events_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_events" ADD CONSTRAINT "order_events_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_lines" ADD CONSTRAINT "order_lines_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -235,6 +249,7 @@ CREATE INDEX "users_team" ON "users" USING btree ("role") WHERE "users"."role" <
 CREATE INDEX "addresses_by_user" ON "addresses" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "addresses_one_default" ON "addresses" USING btree ("user_id") WHERE "addresses"."is_default";--> statement-breakpoint
 CREATE UNIQUE INDEX "products_sku" ON "products" USING btree (lower("sku"));--> statement-breakpoint
+CREATE INDEX "products_by_family" ON "products" USING btree ("family_key") WHERE "products"."family_key" is not null;--> statement-breakpoint
 CREATE INDEX "changes_by_subject" ON "changes" USING btree ("subject_id","id");--> statement-breakpoint
 CREATE INDEX "changes_by_kind" ON "changes" USING btree ("kind","id");--> statement-breakpoint
 CREATE INDEX "changes_by_author" ON "changes" USING btree ("author_id");--> statement-breakpoint
@@ -242,5 +257,8 @@ CREATE INDEX "idempotency_keys_by_age" ON "idempotency_keys" USING btree ("creat
 CREATE INDEX "notifications_by_user" ON "notifications" USING btree ("user_id","id");--> statement-breakpoint
 CREATE INDEX "offer_products_by_product" ON "offer_products" USING btree ("product_id");--> statement-breakpoint
 CREATE INDEX "offers_by_end" ON "offers" USING btree ("ends_at");--> statement-breakpoint
+CREATE INDEX "shelf_prices_by_price" ON "shelf_prices" USING btree ("sale_price_paise","product_id");--> statement-breakpoint
+CREATE INDEX "shelf_prices_by_category" ON "shelf_prices" USING btree ("category","sale_price_paise","product_id");--> statement-breakpoint
+CREATE INDEX "shelf_prices_deals" ON "shelf_prices" USING btree ("deal_ends_at","product_id") WHERE "shelf_prices"."deal_ends_at" is not null;--> statement-breakpoint
 CREATE INDEX "order_events_by_order" ON "order_events" USING btree ("order_id","id");--> statement-breakpoint
 CREATE INDEX "orders_by_user" ON "orders" USING btree ("user_id","id");

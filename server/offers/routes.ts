@@ -1,3 +1,40 @@
-import type { Subject } from '../http/endpoint';
+import { offerRoutes, staffOfferRoutes } from '@halbeej/core/offers/api';
+import { serve, type Subject } from '../http/endpoint';
+import { createOffer, editOffer, endOffer } from './editing';
+import {
+  listDeals,
+  listLiveOffers,
+  listOfferProducts,
+  listStaffOffers,
+  readOffer,
+  readStaffOffer,
+} from './reading';
 
-export const offersSubject: Subject = { endpoints: [] };
+export const offersSubject: Subject = {
+  endpoints: [
+    serve(offerRoutes.list, ({ shop, query }) => listLiveOffers(shop.db, shop.now(), query)),
+    serve(offerRoutes.read, ({ shop, params }) => readOffer(shop.db, shop.now(), params.id)),
+    serve(offerRoutes.products, ({ shop, params, query }) =>
+      listOfferProducts(shop.db, shop.now(), params.id, query),
+    ),
+    serve(offerRoutes.deals, ({ shop, query }) => listDeals(shop.db, shop.now(), query)),
+
+    serve(staffOfferRoutes.list, ({ shop, query }) => listStaffOffers(shop.db, shop.now(), query)),
+    serve(staffOfferRoutes.read, ({ shop, params }) => readStaffOffer(shop.db, params.id)),
+    serve(staffOfferRoutes.create, ({ shop, body }) =>
+      shop.transaction(async (tx) => readStaffOffer(tx, await createOffer(tx, shop.now(), body))),
+    ),
+    serve(staffOfferRoutes.edit, ({ shop, params, body }) =>
+      shop.transaction(async (tx) => {
+        await editOffer(tx, shop.now(), params.id, body);
+        return readStaffOffer(tx, params.id);
+      }),
+    ),
+    serve(staffOfferRoutes.end, ({ shop, params }) =>
+      shop.transaction(async (tx) => {
+        await endOffer(tx, shop.now(), params.id);
+        return readStaffOffer(tx, params.id);
+      }),
+    ),
+  ],
+};

@@ -1,3 +1,4 @@
+import type { Category } from '@halbeej/core/catalogue/categories';
 import type { Bilingual } from '@halbeej/core/values/language';
 import { sql } from 'drizzle-orm';
 import {
@@ -12,7 +13,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { products } from '../catalogue/tables';
-import { moment, primaryId } from '../platform/columns';
+import { moment, paise, primaryId } from '../platform/columns';
 
 export const offers = pgTable(
   'offers',
@@ -33,7 +34,9 @@ export const offers = pgTable(
   },
   (t) => [
     check('offers_discount', sql`${t.discountPct} between 1 and 90`),
-    check('offers_period', sql`${t.startsAt} < ${t.endsAt}`),
+    // An offer that was called off before it began has an empty period.
+    check('offers_period', sql`${t.startsAt} <= ${t.endsAt}`),
+    check('offers_deal', sql`not ${t.isDealOfDay} or ${t.couponCode} is null`),
     check('offers_uses', sql`${t.usesPerBuyer} > 0`),
     index('offers_by_end').on(t.endsAt),
   ],
@@ -52,5 +55,34 @@ export const offerProducts = pgTable(
   (t) => [
     primaryKey({ name: 'offer_products_pk', columns: [t.offerId, t.productId] }),
     index('offer_products_by_product').on(t.productId),
+  ],
+);
+
+/**
+ * The price shown for each active product, laid out ahead of time as periods with no gap or
+ * overlap. A query picks the period that holds "now", so an offer starts and ends on the dot with
+ * no job to run, and the price can still be sorted and filtered by index. `reprice` writes it.
+ */
+export const shelfPrices = pgTable(
+  'shelf_prices',
+  {
+    productId: uuid()
+      .notNull()
+      .references(() => products.id),
+    /** The first period starts at `-infinity` and the last ends at `infinity`. */
+    validFrom: moment().notNull(),
+    validUntil: moment().notNull(),
+    category: text().$type<Category>().notNull(),
+    salePricePaise: paise().notNull(),
+    offerEndsAt: moment(),
+    dealEndsAt: moment(),
+  },
+  (t) => [
+    primaryKey({ name: 'shelf_prices_pk', columns: [t.productId, t.validUntil] }),
+    index('shelf_prices_by_price').on(t.salePricePaise, t.productId),
+    index('shelf_prices_by_category').on(t.category, t.salePricePaise, t.productId),
+    index('shelf_prices_deals')
+      .on(t.dealEndsAt, t.productId)
+      .where(sql`${t.dealEndsAt} is not null`),
   ],
 );
