@@ -1,3 +1,4 @@
 import type { Subject } from '../http/endpoint';
+import { waitingInvoicesJob } from './waiting';
 
-export const invoicesSubject: Subject = { endpoints: [] };
+export const invoicesSubject: Subject = { endpoints: [], jobs: [waitingInvoicesJob] };

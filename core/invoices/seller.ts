@@ -1,0 +1,14 @@
+import type { ShopDetails } from '../shop/api';
+import { stateOfGstin } from '../shop/gstin';
+import type { IndianState } from '../values/states';
+
+export type Seller = Pick<ShopDetails, 'legalName' | 'address' | 'gstin' | 'licences'>;
+
+/** The seller as an invoice names them, or null while the shop lacks what the law asks for. */
+export function sellerOf({ legalName, address, gstin, licences }: ShopDetails): Seller | null {
+  return legalName && address && gstin ? { legalName, address, gstin, licences } : null;
+}
+
+export function isInterState(seller: Seller, placeOfSupply: IndianState): boolean {
+  return stateOfGstin(seller.gstin) !== placeOfSupply;
+}
