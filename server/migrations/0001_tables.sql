@@ -117,6 +117,33 @@ CREATE TABLE "idempotency_keys" (
 	CONSTRAINT "idempotency_keys_pk" PRIMARY KEY("user_id","key")
 );
 --> statement-breakpoint
+CREATE TABLE "document_series" (
+	"series" text PRIMARY KEY NOT NULL,
+	"last_serial" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "tax_documents" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"order_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"number" text NOT NULL,
+	"seller" jsonb NOT NULL,
+	"place_of_supply" text NOT NULL,
+	"lines" jsonb NOT NULL,
+	"total_paise" bigint NOT NULL,
+	"issued_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "tax_documents_number_unique" UNIQUE("number"),
+	CONSTRAINT "tax_documents_kind" CHECK ("tax_documents"."kind" in ('invoice', 'credit_note')),
+	CONSTRAINT "tax_documents_number" CHECK (length("tax_documents"."number") <= 16),
+	CONSTRAINT "tax_documents_total" CHECK ("tax_documents"."total_paise" > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "waiting_invoices" (
+	"order_id" uuid PRIMARY KEY NOT NULL,
+	"refunded_paise" bigint DEFAULT 0 NOT NULL,
+	"since" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "pictures" (
 	"hash" text PRIMARY KEY NOT NULL,
 	"thumbnail" "bytea" NOT NULL,
@@ -215,6 +242,32 @@ CREATE TABLE "orders" (
 	CONSTRAINT "orders_total" CHECK ("orders"."total_paise" = "orders"."subtotal_paise" - "orders"."discount_paise" + "orders"."delivery_paise")
 );
 --> statement-breakpoint
+CREATE TABLE "pins" (
+	"pin" text PRIMARY KEY NOT NULL,
+	"areas" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "zone_prefixes" (
+	"prefix" text PRIMARY KEY NOT NULL,
+	"zone_id" uuid NOT NULL,
+	CONSTRAINT "zone_prefixes_digits" CHECK ("zone_prefixes"."prefix" ~ '^[1-9][0-9]{0,5}$')
+);
+--> statement-breakpoint
+CREATE TABLE "zones" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"days" integer NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	CONSTRAINT "zones_days" CHECK ("zones"."days" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "shop_settings" (
+	"id" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"details" jsonb NOT NULL,
+	"version" integer NOT NULL,
+	CONSTRAINT "shop_settings_one_row" CHECK ("shop_settings"."id")
+);
+--> statement-breakpoint
 CREATE TABLE "sms_days" (
 	"day" date PRIMARY KEY NOT NULL,
 	"sent" integer NOT NULL
@@ -233,6 +286,8 @@ ALTER TABLE "addresses" ADD CONSTRAINT "addresses_user_id_users_id_fk" FOREIGN K
 ALTER TABLE "carts" ADD CONSTRAINT "carts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "changes" ADD CONSTRAINT "changes_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tax_documents" ADD CONSTRAINT "tax_documents_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "waiting_invoices" ADD CONSTRAINT "waiting_invoices_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "offer_products" ADD CONSTRAINT "offer_products_offer_id_offers_id_fk" FOREIGN KEY ("offer_id") REFERENCES "public"."offers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "offer_products" ADD CONSTRAINT "offer_products_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -243,6 +298,7 @@ ALTER TABLE "order_lines" ADD CONSTRAINT "order_lines_order_id_orders_id_fk" FOR
 ALTER TABLE "order_lines" ADD CONSTRAINT "order_lines_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_courier_id_users_id_fk" FOREIGN KEY ("courier_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "zone_prefixes" ADD CONSTRAINT "zone_prefixes_zone_id_zones_id_fk" FOREIGN KEY ("zone_id") REFERENCES "public"."zones"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stock_levels" ADD CONSTRAINT "stock_levels_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_team" ON "users" USING btree ("role") WHERE "users"."role" <> 'buyer';--> statement-breakpoint
@@ -254,6 +310,9 @@ CREATE INDEX "changes_by_subject" ON "changes" USING btree ("subject_id","id");-
 CREATE INDEX "changes_by_kind" ON "changes" USING btree ("kind","id");--> statement-breakpoint
 CREATE INDEX "changes_by_author" ON "changes" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_by_age" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "tax_documents_one_invoice" ON "tax_documents" USING btree ("order_id") WHERE "tax_documents"."kind" = 'invoice';--> statement-breakpoint
+CREATE INDEX "tax_documents_by_order" ON "tax_documents" USING btree ("order_id");--> statement-breakpoint
+CREATE INDEX "tax_documents_by_date" ON "tax_documents" USING btree ("issued_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_by_user" ON "notifications" USING btree ("user_id","id");--> statement-breakpoint
 CREATE INDEX "offer_products_by_product" ON "offer_products" USING btree ("product_id");--> statement-breakpoint
 CREATE INDEX "offers_by_end" ON "offers" USING btree ("ends_at");--> statement-breakpoint
@@ -261,4 +320,5 @@ CREATE INDEX "shelf_prices_by_price" ON "shelf_prices" USING btree ("sale_price_
 CREATE INDEX "shelf_prices_by_category" ON "shelf_prices" USING btree ("category","sale_price_paise","product_id");--> statement-breakpoint
 CREATE INDEX "shelf_prices_deals" ON "shelf_prices" USING btree ("deal_ends_at","product_id") WHERE "shelf_prices"."deal_ends_at" is not null;--> statement-breakpoint
 CREATE INDEX "order_events_by_order" ON "order_events" USING btree ("order_id","id");--> statement-breakpoint
-CREATE INDEX "orders_by_user" ON "orders" USING btree ("user_id","id");
+CREATE INDEX "orders_by_user" ON "orders" USING btree ("user_id","id");--> statement-breakpoint
+CREATE INDEX "zone_prefixes_by_zone" ON "zone_prefixes" USING btree ("zone_id");
