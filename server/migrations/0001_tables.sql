@@ -1,3 +1,4 @@
+CREATE SEQUENCE "public"."order_numbers" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 100001 CACHE 1;--> statement-breakpoint
 CREATE TABLE "farm_profiles" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"crops" text[] NOT NULL,
@@ -93,6 +94,16 @@ CREATE TABLE "products" (
 	CONSTRAINT "products_price" CHECK ("products"."price_paise" between 1 and "products"."mrp_paise"),
 	CONSTRAINT "products_tissue_culture" CHECK ("products"."category" <> 'tissue_culture' or "products"."call_to_order"),
 	CONSTRAINT "products_rating" CHECK ("products"."rating_sum" between "products"."rating_count" and 5 * "products"."rating_count")
+);
+--> statement-breakpoint
+CREATE TABLE "cash_collections" (
+	"order_id" uuid PRIMARY KEY NOT NULL,
+	"courier_id" uuid,
+	"amount_paise" bigint NOT NULL,
+	"collected_at" timestamp (3) with time zone NOT NULL,
+	"handed_in_at" timestamp (3) with time zone,
+	"received_by_id" uuid,
+	CONSTRAINT "cash_collections_amount" CHECK ("cash_collections"."amount_paise" > 0)
 );
 --> statement-breakpoint
 CREATE TABLE "changes" (
@@ -201,10 +212,12 @@ CREATE TABLE "shelf_prices" (
 CREATE TABLE "order_events" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"order_id" uuid NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "order_events_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"status" text NOT NULL,
 	"reason" text,
 	"author_id" uuid,
-	"at" timestamp (3) with time zone NOT NULL
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "order_events_status" CHECK ("order_events"."status" in ('pending_payment', 'placed', 'confirmed', 'shipped', 'out_for_delivery', 'delivered', 'cancelled', 'payment_failed'))
 );
 --> statement-breakpoint
 CREATE TABLE "order_lines" (
@@ -219,27 +232,86 @@ CREATE TABLE "order_lines" (
 	"hsn" text,
 	"gst_rate_pct" numeric(4, 2),
 	"lot_number" text,
-	CONSTRAINT "order_lines_pk" PRIMARY KEY("order_id","product_id")
+	CONSTRAINT "order_lines_pk" PRIMARY KEY("order_id","product_id"),
+	CONSTRAINT "order_lines_qty" CHECK ("order_lines"."qty" > 0),
+	CONSTRAINT "order_lines_price" CHECK ("order_lines"."sale_price_paise" between 0 and "order_lines"."price_paise")
 );
 --> statement-breakpoint
 CREATE TABLE "orders" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid,
-	"number" text NOT NULL,
+	"number" text DEFAULT 'HB' || nextval('order_numbers') NOT NULL,
 	"status" text NOT NULL,
 	"payment_method" text NOT NULL,
+	"payment_id" uuid,
 	"subtotal_paise" bigint NOT NULL,
 	"discount_paise" bigint NOT NULL,
 	"delivery_paise" bigint NOT NULL,
 	"total_paise" bigint NOT NULL,
+	"refunded_paise" bigint DEFAULT 0 NOT NULL,
 	"coupon_code" text,
 	"address_snapshot" jsonb NOT NULL,
 	"eta_date" date NOT NULL,
 	"courier_id" uuid,
+	"delivery_otp" text,
+	"code_misses" integer DEFAULT 0 NOT NULL,
+	"by_phone" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "orders_number_unique" UNIQUE("number"),
 	CONSTRAINT "orders_status" CHECK ("orders"."status" in ('pending_payment', 'placed', 'confirmed', 'shipped', 'out_for_delivery', 'delivered', 'cancelled', 'payment_failed')),
-	CONSTRAINT "orders_total" CHECK ("orders"."total_paise" = "orders"."subtotal_paise" - "orders"."discount_paise" + "orders"."delivery_paise")
+	CONSTRAINT "orders_total" CHECK ("orders"."total_paise" = "orders"."subtotal_paise" - "orders"."discount_paise" + "orders"."delivery_paise"),
+	CONSTRAINT "orders_discount" CHECK ("orders"."discount_paise" between 0 and "orders"."subtotal_paise"),
+	CONSTRAINT "orders_never_over_refunded" CHECK ("orders"."refunded_paise" between 0 and "orders"."total_paise"),
+	CONSTRAINT "orders_payment_method" CHECK ("orders"."payment_method" in ('online', 'cod')),
+	CONSTRAINT "orders_payment" CHECK (("orders"."payment_method" = 'online') = ("orders"."payment_id" is not null)),
+	CONSTRAINT "orders_delivery_code" CHECK (("orders"."status" = 'out_for_delivery') = ("orders"."delivery_otp" is not null))
+);
+--> statement-breakpoint
+CREATE TABLE "payments" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid,
+	"purpose" text NOT NULL,
+	"subject_id" uuid NOT NULL,
+	"amount_paise" bigint NOT NULL,
+	"status" text NOT NULL,
+	"reference" text,
+	"sheet" jsonb,
+	"charge_id" text,
+	"captured_paise" bigint DEFAULT 0 NOT NULL,
+	"refunded_paise" bigint DEFAULT 0 NOT NULL,
+	"next_check_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "payments_subject" UNIQUE("subject_id"),
+	CONSTRAINT "payments_reference" UNIQUE("reference"),
+	CONSTRAINT "payments_purpose" CHECK ("payments"."purpose" in ('order', 'recharge')),
+	CONSTRAINT "payments_status" CHECK ("payments"."status" in ('pending', 'paid', 'failed', 'late')),
+	CONSTRAINT "payments_amount" CHECK ("payments"."amount_paise" > 0),
+	CONSTRAINT "payments_charge" CHECK (("payments"."status" in ('paid', 'late')) = ("payments"."charge_id" is not null)),
+	CONSTRAINT "payments_paid_in_full" CHECK ("payments"."status" <> 'paid' or "payments"."captured_paise" = "payments"."amount_paise"),
+	CONSTRAINT "payments_never_over_refunded" CHECK ("payments"."refunded_paise" between 0 and "payments"."captured_paise")
+);
+--> statement-breakpoint
+CREATE TABLE "refunds" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid,
+	"purpose" text NOT NULL,
+	"subject_id" uuid NOT NULL,
+	"payment_id" uuid,
+	"amount_paise" bigint NOT NULL,
+	"reason" text NOT NULL,
+	"status" text NOT NULL,
+	"provider_key" uuid NOT NULL,
+	"reference" text,
+	"paid_by_id" uuid,
+	"stuck_at" timestamp (3) with time zone,
+	"next_check_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "refunds_purpose" CHECK ("refunds"."purpose" in ('order', 'recharge')),
+	CONSTRAINT "refunds_reason" CHECK ("refunds"."reason" in ('cancelled', 'late_payment', 'complaint', 'recharge_failed')),
+	CONSTRAINT "refunds_status" CHECK ("refunds"."status" in ('pending', 'processed', 'failed')),
+	CONSTRAINT "refunds_amount" CHECK ("refunds"."amount_paise" > 0),
+	CONSTRAINT "refunds_watched" CHECK (("refunds"."status" = 'processed') = ("refunds"."stuck_at" is null)),
+	CONSTRAINT "refunds_of_cash" CHECK ("refunds"."payment_id" is not null or ("refunds"."status" = 'processed' and "refunds"."reference" is not null))
 );
 --> statement-breakpoint
 CREATE TABLE "pins" (
@@ -284,6 +356,9 @@ ALTER TABLE "farm_profiles" ADD CONSTRAINT "farm_profiles_user_id_users_id_fk" F
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "addresses" ADD CONSTRAINT "addresses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "carts" ADD CONSTRAINT "carts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cash_collections" ADD CONSTRAINT "cash_collections_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cash_collections" ADD CONSTRAINT "cash_collections_courier_id_users_id_fk" FOREIGN KEY ("courier_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cash_collections" ADD CONSTRAINT "cash_collections_received_by_id_users_id_fk" FOREIGN KEY ("received_by_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "changes" ADD CONSTRAINT "changes_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tax_documents" ADD CONSTRAINT "tax_documents_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -297,7 +372,12 @@ ALTER TABLE "order_events" ADD CONSTRAINT "order_events_author_id_users_id_fk" F
 ALTER TABLE "order_lines" ADD CONSTRAINT "order_lines_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_lines" ADD CONSTRAINT "order_lines_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_courier_id_users_id_fk" FOREIGN KEY ("courier_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "refunds" ADD CONSTRAINT "refunds_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "refunds" ADD CONSTRAINT "refunds_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "refunds" ADD CONSTRAINT "refunds_paid_by_id_users_id_fk" FOREIGN KEY ("paid_by_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "zone_prefixes" ADD CONSTRAINT "zone_prefixes_zone_id_zones_id_fk" FOREIGN KEY ("zone_id") REFERENCES "public"."zones"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stock_levels" ADD CONSTRAINT "stock_levels_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
@@ -306,6 +386,9 @@ CREATE INDEX "addresses_by_user" ON "addresses" USING btree ("user_id");--> stat
 CREATE UNIQUE INDEX "addresses_one_default" ON "addresses" USING btree ("user_id") WHERE "addresses"."is_default";--> statement-breakpoint
 CREATE UNIQUE INDEX "products_sku" ON "products" USING btree (lower("sku"));--> statement-breakpoint
 CREATE INDEX "products_by_family" ON "products" USING btree ("family_key") WHERE "products"."family_key" is not null;--> statement-breakpoint
+CREATE INDEX "cash_collections_by_courier" ON "cash_collections" USING btree ("courier_id","collected_at");--> statement-breakpoint
+CREATE INDEX "cash_collections_by_receiver" ON "cash_collections" USING btree ("received_by_id");--> statement-breakpoint
+CREATE INDEX "cash_collections_in_hand" ON "cash_collections" USING btree ("courier_id") WHERE "cash_collections"."handed_in_at" is null;--> statement-breakpoint
 CREATE INDEX "changes_by_subject" ON "changes" USING btree ("subject_id","id");--> statement-breakpoint
 CREATE INDEX "changes_by_kind" ON "changes" USING btree ("kind","id");--> statement-breakpoint
 CREATE INDEX "changes_by_author" ON "changes" USING btree ("author_id");--> statement-breakpoint
@@ -319,6 +402,19 @@ CREATE INDEX "offers_by_end" ON "offers" USING btree ("ends_at");--> statement-b
 CREATE INDEX "shelf_prices_by_price" ON "shelf_prices" USING btree ("sale_price_paise","product_id");--> statement-breakpoint
 CREATE INDEX "shelf_prices_by_category" ON "shelf_prices" USING btree ("category","sale_price_paise","product_id");--> statement-breakpoint
 CREATE INDEX "shelf_prices_deals" ON "shelf_prices" USING btree ("deal_ends_at","product_id") WHERE "shelf_prices"."deal_ends_at" is not null;--> statement-breakpoint
-CREATE INDEX "order_events_by_order" ON "order_events" USING btree ("order_id","id");--> statement-breakpoint
+CREATE INDEX "order_events_by_order" ON "order_events" USING btree ("order_id","position");--> statement-breakpoint
+CREATE INDEX "order_events_by_author" ON "order_events" USING btree ("author_id") WHERE "order_events"."author_id" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "orders_one_pending" ON "orders" USING btree ("user_id") WHERE "orders"."status" = 'pending_payment';--> statement-breakpoint
 CREATE INDEX "orders_by_user" ON "orders" USING btree ("user_id","id");--> statement-breakpoint
+CREATE INDEX "orders_by_status" ON "orders" USING btree ("status","id");--> statement-breakpoint
+CREATE INDEX "orders_by_address_phone" ON "orders" USING btree (("address_snapshot" ->> 'phone'),"id");--> statement-breakpoint
+CREATE INDEX "orders_open" ON "orders" USING btree ("eta_date","status","id") WHERE "orders"."status" in ('placed', 'confirmed', 'shipped', 'out_for_delivery');--> statement-breakpoint
+CREATE INDEX "orders_by_courier" ON "orders" USING btree ("courier_id","status") WHERE "orders"."courier_id" is not null;--> statement-breakpoint
+CREATE INDEX "payments_by_user" ON "payments" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "payments_to_check" ON "payments" USING btree ("next_check_at") WHERE "payments"."next_check_at" is not null;--> statement-breakpoint
+CREATE INDEX "refunds_by_subject" ON "refunds" USING btree ("subject_id");--> statement-breakpoint
+CREATE INDEX "refunds_by_user" ON "refunds" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "refunds_by_staff" ON "refunds" USING btree ("paid_by_id");--> statement-breakpoint
+CREATE INDEX "refunds_owed" ON "refunds" USING btree ("id") WHERE "refunds"."stuck_at" is not null;--> statement-breakpoint
+CREATE INDEX "refunds_to_check" ON "refunds" USING btree ("next_check_at") WHERE "refunds"."next_check_at" is not null;--> statement-breakpoint
 CREATE INDEX "zone_prefixes_by_zone" ON "zone_prefixes" USING btree ("zone_id");

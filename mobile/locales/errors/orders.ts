@@ -1,4 +1,47 @@
 import type { orderRefusals } from '@halbeej/core/orders/refusals';
 import type { RefusalStrings } from '../strings';
 
-export const orderErrors: RefusalStrings<typeof orderRefusals> = { en: {}, hi: {} };
+export const orderErrors: RefusalStrings<typeof orderRefusals> = {
+  en: {
+    cart_changed: 'The stock or the price has changed. Check the new total.',
+    earlier_order_paid: 'Your earlier payment went through, and that order is placed.',
+    cart_empty: 'Your cart is empty.',
+    over_cash_limit: 'This order is too large for cash on delivery.',
+    cash_only: 'Online payment is not available. Choose cash on delivery.',
+    address_not_served: 'We do not deliver to this PIN code yet. Choose another address.',
+    payment_closed: 'This payment is no longer open.',
+    payments_unavailable: 'The payment service is not answering. Try again shortly.',
+    order_moved: 'This order has changed meanwhile. Check its status.',
+    too_late_to_cancel: 'This order can no longer be cancelled.',
+    cancel_reason_needed: 'Give a reason for cancelling.',
+    delivery_code_needed: "Enter the buyer's delivery code.",
+    delivery_code_wrong: 'That code is not right. Tries left: {{triesLeft}}.',
+    delivery_code_locked: 'Too many wrong codes. Staff must send the buyer a new one.',
+    not_a_courier: 'That person is no longer a courier.',
+    cash_changed: 'The courier now holds a different amount. Count it again.',
+    refund_too_large: 'That is more than is left to refund.',
+    refund_reference_needed: 'Enter the UPI or receipt number of the refund.',
+    refund_moved: 'This refund has changed meanwhile. Check its status.',
+  },
+  hi: {
+    cart_changed: 'स्टॉक या दाम बदल गया है। नया कुल देख लें।',
+    earlier_order_paid: 'आपका पिछला पेमेंट हो गया था और वह ऑर्डर लग चुका है।',
+    cart_empty: 'आपका कार्ट खाली है।',
+    over_cash_limit: 'इतने बड़े ऑर्डर पर कैश ऑन डिलीवरी नहीं है।',
+    cash_only: 'ऑनलाइन पेमेंट अभी नहीं है। कैश ऑन डिलीवरी चुनें।',
+    address_not_served: 'इस पिन कोड पर अभी डिलीवरी नहीं होती। दूसरा पता चुनें।',
+    payment_closed: 'यह पेमेंट अब बंद हो चुका है।',
+    payments_unavailable: 'पेमेंट सेवा जवाब नहीं दे रही। थोड़ी देर में कोशिश करें।',
+    order_moved: 'यह ऑर्डर इस बीच बदल गया है। इसकी स्थिति देख लें।',
+    too_late_to_cancel: 'यह ऑर्डर अब रद्द नहीं हो सकता।',
+    cancel_reason_needed: 'रद्द करने की वजह बताएँ।',
+    delivery_code_needed: 'ग्राहक का डिलीवरी कोड डालें।',
+    delivery_code_wrong: 'कोड गलत है। {{triesLeft}} बार और डाल सकते हैं।',
+    delivery_code_locked: 'कई बार गलत कोड डाला गया। अब स्टाफ़ ग्राहक को नया कोड भेजेगा।',
+    not_a_courier: 'यह व्यक्ति अब कूरियर नहीं है।',
+    cash_changed: 'कूरियर के पास की रकम बदल गई है। दोबारा गिन लें।',
+    refund_too_large: 'लौटाने के लिए इतनी रकम बाकी नहीं है।',
+    refund_reference_needed: 'रिफ़ंड का UPI या रसीद नंबर डालें।',
+    refund_moved: 'यह रिफ़ंड इस बीच बदल गया है। इसकी स्थिति देख लें।',
+  },
+};
