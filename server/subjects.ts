@@ -9,7 +9,7 @@ import { deliverySubject } from './delivery/routes';
 import { faqSubject } from './faq/routes';
 import { historySubject } from './history/routes';
 import { homeSubject } from './home/routes';
-import { housekeepingSubject } from './housekeeping/routes';
+import { housekeepingSubject } from './housekeeping/jobs';
 import { invoicesSubject } from './invoices/routes';
 import { mediaSubject } from './media/routes';
 import { notificationsSubject } from './notifications/routes';

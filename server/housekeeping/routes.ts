@@ -1,3 +1,0 @@
-import type { Subject } from '../http/endpoint';
-
-export const housekeepingSubject: Subject = { endpoints: [] };

@@ -1,0 +1,52 @@
+import { existsSync } from 'node:fs';
+import { SECOND } from '@halbeej/core/values/time';
+import closeWithGrace from 'close-with-grace';
+import pino from 'pino';
+import { createServer } from '../createServer';
+import { serverFile } from '../files';
+import { createLog } from '../platform/log';
+import { migrate } from '../platform/migrate';
+import { gatewaySender } from '../sms/gateway';
+import { readEnvironment, ServerEnvironment } from './environment';
+import { loadProviders } from './providers';
+
+export async function start(): Promise<void> {
+  const settings = readEnvironment(ServerEnvironment, process.env);
+  const providers = await loadProviders(settings.PROVIDERS_MODULE);
+  const log = createLog(settings.LOG_LEVEL, pino.destination({ sync: false }));
+  const sms = gatewaySender({
+    urlTemplate: settings.SMS_URL,
+    acceptedText: settings.SMS_ACCEPTED_TEXT,
+    templateIds: {
+      sign_in_code: { en: settings.SMS_SIGN_IN_TEMPLATE_EN, hi: settings.SMS_SIGN_IN_TEMPLATE_HI },
+      delivery_code: {
+        en: settings.SMS_DELIVERY_TEMPLATE_EN,
+        hi: settings.SMS_DELIVERY_TEMPLATE_HI,
+      },
+    },
+  });
+
+  await migrate(settings.DATABASE_URL, log);
+  const server = await createServer(
+    {
+      databaseUrl: settings.DATABASE_URL,
+      secret: settings.SERVER_SECRET,
+      smsPerDay: settings.SMS_PER_DAY,
+      log,
+      webRoot: [serverFile('web')].find(existsSync),
+      trustProxy: settings.TRUST_PROXY,
+      limits: {
+        requestsPerMinute: settings.REQUESTS_PER_MINUTE,
+        codesPerHour: settings.CODES_PER_HOUR,
+      },
+    },
+    { ...providers, sms, clock: { now: () => new Date() } },
+  );
+  await server.startJobs();
+  await server.app.listen({ host: settings.HOST, port: settings.PORT });
+
+  closeWithGrace({ delay: 20 * SECOND, logger: log }, async ({ err, signal }) => {
+    log[err ? 'error' : 'info']({ err, signal }, 'closing');
+    await server.close();
+  });
+}
