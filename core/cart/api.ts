@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { freeText, Id } from '../api/fields';
 import { route } from '../api/route';
-import { toAsciiDigits } from '../values/digits';
+import { normalCouponCode } from '../offers/couponCode';
 import { Bilingual } from '../values/language';
 
 export const MAX_QTY = 10;
@@ -20,12 +20,7 @@ export const CartItems = z
 /** A coupon as typed, in any letter case and with stray spaces. Blank means none. */
 export const TypedCoupon = freeText(64)
   .nullish()
-  .transform(
-    (typed) =>
-      toAsciiDigits(typed ?? '')
-        .replace(/\s/g, '')
-        .toUpperCase() || null,
-  );
+  .transform((typed) => normalCouponCode(typed ?? '') || null);
 
 export const CartInput = z.object({
   items: CartItems,

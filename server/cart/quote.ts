@@ -1,10 +1,11 @@
 import type { CartItem, CouponProblem, PricedCart } from '@halbeej/core/cart/api';
 import { priceCart, type WantedLine } from '@halbeej/core/cart/pricing';
-import { unitDiscount } from '@halbeej/core/catalogue/price';
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
+import { cardColumns, pricedAt, unitsForSale } from '../catalogue/cards';
 import { products } from '../catalogue/tables';
-import { offerProducts, offers } from '../offers/tables';
+import { couponPct } from '../offers/live';
+import { offers, shelfPrices } from '../offers/tables';
 import { orderLines, orders } from '../orders/tables';
 import { type Db, only, prepared } from '../platform/database';
 import { Refusal } from '../platform/refusal';
@@ -13,22 +14,9 @@ import { carts } from './tables';
 
 const buyer = sql.placeholder('userId');
 const now = sql.placeholder('now');
+const code = sql.placeholder('couponCode');
 const forgivesOpenPayment = sql`${sql.placeholder('forgivesOpenPayment')}::boolean`;
 const coupon = alias(offers, 'coupon');
-
-const isAutomatic = sql`${offers.couponCode} is null
-  and ${offers.startsAt} <= ${now} and ${offers.endsAt} > ${now}`;
-
-const automaticPct = sql<number>`greatest(0,
-  (select max(${offers.discountPct}) from ${offers} where ${offers.shopWide} and ${isAutomatic}),
-  (select max(${offers.discountPct}) from ${offerProducts}
-    join ${offers} on ${offers.id} = ${offerProducts.offerId}
-    where ${offerProducts.productId} = ${products.id} and ${isAutomatic}))`;
-
-const couponPct = sql<number>`case when ${coupon.id} is not null and (${coupon.shopWide} or exists (
-    select from ${offerProducts}
-    where ${offerProducts.offerId} = ${coupon.id} and ${offerProducts.productId} = ${products.id}
-  )) then ${coupon.discountPct} else 0 end`;
 
 const couponUsedUp = sql<boolean>`${coupon.usesPerBuyer} is not null and ${coupon.usesPerBuyer} <= (
   select count(*) from ${orders}
@@ -56,10 +44,10 @@ const facts = prepared((db) =>
         active: products.active,
         callToOrder: products.callToOrder,
       },
-      image: sql<string | null>`${products.images} ->> 0`,
-      stock: sql<number>`${stockLevels.onHand} - ${stockLevels.held} + ${heldForBuyer}`,
-      automaticPct,
-      couponPct,
+      image: cardColumns.image,
+      stock: sql<number>`${unitsForSale} + ${heldForBuyer}`,
+      offerPricePaise: shelfPrices.salePricePaise,
+      couponPct: couponPct(products.id, code, now),
       couponUsedUp,
       couponPeriod: { startsAt: coupon.startsAt, endsAt: coupon.endsAt },
       savedCouponCode: carts.couponCode,
@@ -68,9 +56,10 @@ const facts = prepared((db) =>
     })
     .from(sql`(select) as one_row`)
     .leftJoin(carts, eq(carts.userId, buyer))
-    .leftJoin(coupon, eq(coupon.couponCode, sql.placeholder('couponCode')))
+    .leftJoin(coupon, eq(coupon.couponCode, code))
     .leftJoin(products, sql`${products.id} = any(${sql.placeholder('productIds')}::uuid[])`)
     .leftJoin(stockLevels, eq(stockLevels.productId, products.id))
+    .leftJoin(shelfPrices, and(eq(shelfPrices.productId, products.id), pricedAt(now)))
     .prepare('cart_facts'),
 );
 type Facts = Awaited<ReturnType<ReturnType<typeof facts>['execute']>>[number];
@@ -105,7 +94,7 @@ function wantedLine(rows: Facts[], { productId, qty }: CartItem): WantedLine {
   return {
     ...product,
     image: row.image,
-    offerPricePaise: product.pricePaise - unitDiscount(product.pricePaise, row.automaticPct),
+    offerPricePaise: row.offerPricePaise ?? product.pricePaise,
     couponPct: row.couponPct,
     stock: row.stock,
     onSale: active && !callToOrder,
