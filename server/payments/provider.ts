@@ -1,6 +1,13 @@
 export type ChargeStatus =
   { state: 'pending' | 'failed' } | { state: 'captured'; chargeId: string; amountPaise: number };
 
+export interface RefundRequest {
+  refundId: string;
+  chargeId: string;
+  amountPaise: number;
+}
+
+/** `failed` must be final, since staff may then pay another way. When in doubt, throw. */
 export interface RefundStatus {
   state: 'pending' | 'processed' | 'failed';
   reference?: string;
@@ -14,11 +21,7 @@ export interface PaymentProvider {
   }): Promise<{ reference: string; sheet: Record<string, string> }>;
   status(reference: string): Promise<ChargeStatus>;
   /** Asking again with the same `refundId` must report on the first refund, not make a second. */
-  refund(refund: {
-    refundId: string;
-    chargeId: string;
-    amountPaise: number;
-  }): Promise<RefundStatus>;
+  refund(request: RefundRequest): Promise<RefundStatus>;
   /** Checks the signature, and gives null when it is wrong. */
   readWebhook(
     body: Buffer,
