@@ -6,9 +6,10 @@ import {
   type MutationDefinition,
   type QueryDefinition,
 } from '@reduxjs/toolkit/query/react';
-import { type Call, callServer } from './client';
+import { callServer } from './callServer';
+import type { Call } from './client';
 
-const tagTypes = [
+export const tagTypes = [
   'Addresses',
   'Cart',
   'Catalogue',
@@ -33,6 +34,7 @@ export const api = createApi({
   baseQuery: callServer,
   tagTypes,
   refetchOnReconnect: true,
+  refetchOnFocus: true,
   endpoints: () => ({}),
 });
 

@@ -13,6 +13,9 @@ export const session = createSlice({
   initialState: guest,
   reducers: {
     signedIn: (_, { payload }: PayloadAction<{ token: string; user: User }>) => payload,
+    tokenRestored: (state, { payload }: PayloadAction<string>) => {
+      state.token = payload;
+    },
     userChanged: (state, { payload }: PayloadAction<User>) => {
       if (state.user?.id === payload.id) state.user = payload;
     },
@@ -20,4 +23,4 @@ export const session = createSlice({
   },
 });
 
-export const { signedIn, userChanged, signedOut } = session.actions;
+export const { signedIn, tokenRestored, userChanged, signedOut } = session.actions;
