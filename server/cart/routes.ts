@@ -1,5 +1,7 @@
 import { cartRoutes } from '@halbeej/core/cart/api';
+import { attemptRoutes } from '@halbeej/core/cart/attempts';
 import { serve, type Subject } from '../http/endpoint';
+import { orderMadeUnder } from './attempts';
 import { replaceCart, showCart } from './savedCart';
 
 export const cartSubject: Subject = {
@@ -8,5 +10,8 @@ export const cartSubject: Subject = {
     serve(cartRoutes.replace, ({ shop, user, body }) =>
       replaceCart(shop.db, user.id, body, shop.now()),
     ),
+    serve(attemptRoutes.read, async ({ shop, user, params }) => ({
+      order: await orderMadeUnder(shop.db, user.id, params.key),
+    })),
   ],
 };

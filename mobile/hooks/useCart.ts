@@ -1,0 +1,34 @@
+import type { PricedCart } from '@halbeej/core/cart/api';
+import { qtyIn } from '@halbeej/core/cart/edits';
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
+import { selectCart, selectUnsaved } from '@/store/cart/draft';
+import { useCartQuery } from '@/store/endpoints/cart';
+import { useAppSelector } from './useStore';
+
+interface CartView {
+  data: PricedCart | undefined;
+  error: unknown;
+  isFetching: boolean;
+  /** Some of what shows has not reached the server yet. */
+  isSaving: boolean;
+  refetch(): unknown;
+}
+
+/** The cart for a signed-in screen. Prices and stock are read afresh each time it is opened. */
+export function useCart(): CartView {
+  const { error, isFetching, refetch } = useCartQuery();
+  const data = useAppSelector(selectCart);
+  const isSaving = useAppSelector((state) => selectUnsaved(state).length > 0);
+  useFocusEffect(useCallback(() => void refetch(), [refetch]));
+  return { data, error, isFetching, isSaving, refetch };
+}
+
+/** How many different products the cart holds. */
+export function useCartCount(): number {
+  return useAppSelector((state) => selectCart(state)?.items.length ?? 0);
+}
+
+export function useCartQty(productId: string): number {
+  return useAppSelector((state) => qtyIn(selectCart(state), productId));
+}

@@ -1,0 +1,117 @@
+import { type Cart, MAX_LINES, MAX_QTY } from '@halbeej/core/cart/api';
+import { applyEdits, type CartEdit, mostOf, qtyIn } from '@halbeej/core/cart/edits';
+import type { AppThunk } from '..';
+import { cartApi } from '../endpoints/cart';
+import { listen } from '../listeners';
+import { asProblem } from '../problem';
+import { signedOut } from '../session';
+import {
+  answered,
+  edited,
+  noticed,
+  selectCart,
+  selectSavedCart,
+  selectUnsaved,
+  selectWaiting,
+  waitEnded,
+} from './draft';
+
+/** Taps closer together than this go out as one request. */
+const TAP_PAUSE_MS = 400;
+
+const readInFlight = cartApi.util.getRunningQueryThunk('cart', undefined);
+
+/** Takes the server's word on the cart, whichever way round it and a read come back. */
+export function receiveCart(cart: Cart): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const { token } = getState().session;
+    await dispatch(readInFlight);
+    if (getState().session.token !== token) return;
+    dispatch(
+      cartApi.util.updateQueryData('cart', undefined, (known) =>
+        known.version > cart.version ? known : cart,
+      ),
+    );
+  };
+}
+
+/** Saves edits on top of the known cart. An undefined coupon stays as it is. */
+function save(edits: CartEdit[], couponCode?: string | null): AppThunk<Promise<Cart>> {
+  return async (dispatch, getState) => {
+    const reread = (): Promise<Cart> =>
+      dispatch(
+        cartApi.endpoints.cart.initiate(undefined, { forceRefetch: true, subscribe: false }),
+      ).unwrap();
+
+    const sendOnTopOf = (base: Cart): Promise<Cart> => {
+      const body = {
+        items: applyEdits(base, edits).map(({ productId, requestedQty: qty }) => ({
+          productId,
+          qty,
+        })),
+        couponCode: couponCode === undefined ? base.coupon?.code : couponCode,
+        version: base.version,
+      };
+      return dispatch(cartApi.endpoints.replaceCart.initiate({ body }, { track: false })).unwrap();
+    };
+
+    const known = selectSavedCart(getState()) ?? (await reread());
+    const cart = await sendOnTopOf(known).catch(async (error: unknown) => {
+      if (asProblem(error).code !== 'stale_edit') throw error;
+      return sendOnTopOf(await reread());
+    });
+    await dispatch(receiveCart(cart));
+    return cart;
+  };
+}
+
+/** Enters a coupon, or removes it with null. A refusal is thrown, for the field to show. */
+export function saveCoupon(code: string | null): AppThunk<Promise<Cart>> {
+  return (dispatch, getState) => dispatch(save(selectUnsaved(getState()), code));
+}
+
+// One run lasts from the first unsaved tap until none is left, so requests never overtake each other.
+listen({
+  predicate: (_, now, before) =>
+    selectUnsaved(now).length > 0 && selectUnsaved(before).length === 0,
+  effect: async (_, { dispatch, getState, condition, cancel, pause }) => {
+    condition(signedOut.match).then(cancel, () => null);
+
+    while (selectUnsaved(getState()).length > 0) {
+      if (await condition(edited.match, TAP_PAUSE_MS)) continue;
+      const edits = selectUnsaved(getState());
+      const outcome = await pause(dispatch(save(edits)).catch(asProblem));
+      dispatch(answered(edits));
+
+      if ('code' in outcome) {
+        dispatch(noticed({ kind: 'refused', problem: outcome }));
+        dispatch(cartApi.util.invalidateTags(['Cart']));
+        continue;
+      }
+      const cut = outcome.adjustments.find(({ productId }) =>
+        edits.some(({ product }) => product.productId === productId),
+      );
+      if (cut) dispatch(noticed({ kind: 'stock', name: cut.name, qty: cut.qty }));
+    }
+  },
+});
+
+listen({
+  predicate: (_, now) => selectWaiting(now).length > 0 && selectCart(now) !== undefined,
+  effect: (_, { dispatch, getState }) => {
+    const [waiting, cart] = [selectWaiting(getState()), selectCart(getState())];
+    if (!cart) return;
+    dispatch(waitEnded());
+
+    const edits = waiting.map(({ product, qty: added }) => {
+      const wanted = qtyIn(cart, product.productId) + added;
+      const qty = Math.min(wanted, mostOf(product));
+      const kind = qty === MAX_QTY ? 'limit' : 'stock';
+      if (qty < wanted) dispatch(noticed({ kind, name: product.name, qty }));
+      return { product, qty };
+    });
+    dispatch(
+      applyEdits(cart, edits).length > MAX_LINES ? noticed({ kind: 'full' }) : edited(edits),
+    );
+  },
+});
