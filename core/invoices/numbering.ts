@@ -16,3 +16,7 @@ export function seriesOf(kind: DocumentKind, moment: Date): string {
 export function documentNumber(series: string, serial: number): string {
   return `${series}/${String(serial).padStart(6, '0')}`;
 }
+
+export function fileNameOf(number: string): string {
+  return `${number.replace(/\//g, '-')}.pdf`;
+}

@@ -12,3 +12,16 @@ export function sellerOf({ legalName, address, gstin, licences }: ShopDetails): 
 export function isInterState(seller: Seller, placeOfSupply: IndianState): boolean {
   return stateOfGstin(seller.gstin) !== placeOfSupply;
 }
+
+const territoriesWithoutLegislature: IndianState[] = [
+  'Andaman and Nicobar Islands',
+  'Chandigarh',
+  'Dadra and Nagar Haveli and Daman and Diu',
+  'Ladakh',
+  'Lakshadweep',
+];
+
+/** What the state's half of the tax is called there. */
+export function stateTaxName(state: IndianState): string {
+  return territoriesWithoutLegislature.includes(state) ? 'UTGST' : 'SGST';
+}

@@ -1,8 +1,9 @@
+import type { WaitingInvoices } from '@halbeej/core/invoices/api';
 import { sellerOf } from '@halbeej/core/invoices/seller';
-import { and, eq, isNull, notExists, or } from 'drizzle-orm';
+import { and, count, desc, eq, isNull, notExists, or } from 'drizzle-orm';
 import { products } from '../catalogue/tables';
 import { orderLines, orders } from '../orders/tables';
-import type { Tx } from '../platform/database';
+import type { Db, Tx } from '../platform/database';
 import { enqueue, type Job } from '../platform/jobs';
 import { readSettings } from '../settings/settings';
 import type { Shop } from '../shop';
@@ -13,6 +14,23 @@ const stillLacksTax = or(
   and(isNull(orderLines.hsn), isNull(products.hsn)),
   and(isNull(orderLines.gstRatePct), isNull(products.gstRatePct)),
 );
+
+export async function readWaiting(db: Db): Promise<WaitingInvoices> {
+  const { id, name, packSize } = products;
+  return {
+    orders: await db.$count(waitingInvoices),
+    lacksSeller: !sellerOf(await readSettings(db)),
+    products: await db
+      .select({ id, name, packSize, orders: count() })
+      .from(waitingInvoices)
+      .innerJoin(orderLines, eq(orderLines.orderId, waitingInvoices.orderId))
+      .innerJoin(products, eq(id, orderLines.productId))
+      .where(stillLacksTax)
+      .groupBy(id)
+      .orderBy(desc(count()), id)
+      .limit(10),
+  };
+}
 
 async function issueReadyInvoices(shop: Shop): Promise<void> {
   if (!sellerOf(await readSettings(shop.db))) return;
@@ -29,7 +47,11 @@ async function issueReadyInvoices(shop: Shop): Promise<void> {
 
   for (const { orderId } of ready) {
     await shop.transaction(async (tx) => {
-      await tx.select({ id: orders.id }).from(orders).where(eq(orders.id, orderId)).for('no key update');
+      await tx
+        .select({ id: orders.id })
+        .from(orders)
+        .where(eq(orders.id, orderId))
+        .for('no key update');
       // The order may have been cancelled since the list was read.
       const isWaiting = await tx.$count(waitingInvoices, eq(waitingInvoices.orderId, orderId));
       if (isWaiting) await invoiceOrder(tx, orderId, shop.now());
