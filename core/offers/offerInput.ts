@@ -1,8 +1,8 @@
 import * as z from 'zod';
-import { because, bilingualInput, freeText, Id, InstantInput } from '../api/fields';
+import { because, bilingualInput, Id, InstantInput } from '../api/fields';
+import { TypedCoupon } from '../cart/api';
 import { PicturePath } from '../media/api';
 import { nextIstMidnight } from '../values/time';
-import { normalCouponCode } from './couponCode';
 
 export const MAX_OFFER_PRODUCTS = 2000;
 
@@ -13,7 +13,7 @@ export const OfferInput = z
     productIds: z.array(Id).max(MAX_OFFER_PRODUCTS).default([]),
     /** Covers every product. An empty `productIds` never does. */
     shopWide: z.boolean().default(false),
-    couponCode: freeText(30).transform(normalCouponCode).nullish(),
+    couponCode: TypedCoupon,
     usesPerBuyer: z.int().min(1).max(1000).nullish(),
     discountPct: z.int().min(1).max(90),
     startsAt: InstantInput,
