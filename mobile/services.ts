@@ -1,5 +1,6 @@
 import type { NoticeKind } from '@halbeej/core/notifications/kinds';
 import type { OnlineMethod } from '@halbeej/core/orders/paymentMethods';
+import type { PaymentSheet } from '@halbeej/core/payments/api';
 
 export type PaymentOutcome = 'success' | 'failed' | 'cancelled';
 
@@ -28,7 +29,8 @@ export interface Notifier {
 /** The outside world, handed in by an entry point. A missing service hides its feature. */
 export interface Services {
   apiUrl: string;
-  payments?: PaymentGateway;
+  /** `loadSheet` gives what the provider's sheet needs for an order or a recharge. */
+  payments?: (loadSheet: (id: string) => Promise<PaymentSheet>) => PaymentGateway;
   notifier?: Notifier;
   clock: { now(): Date };
 }
