@@ -9,6 +9,7 @@ export { common } from './common';
 export { courier } from './courier';
 export { dashboard } from './dashboard';
 export { errors } from './errors';
+export { fieldErrors } from './fieldErrors';
 export { help } from './help';
 export { history } from './history';
 export { home } from './home';
