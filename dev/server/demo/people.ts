@@ -11,7 +11,7 @@ export async function addPeople(shop: Shop): Promise<Record<Role, UserRow>> {
 
   const district = 'Sitapur';
   await saveFarm(shop.db, buyer.id, { crops: ['wheat'], soilType: 'alluvial', landAcres: 4, district });
-  await shop.db.transaction((tx) =>
+  await shop.transaction((tx) =>
     saveAddress(tx, buyer.id, { ...testLogins.buyer, pin: '261131', line: 'Rampur, Khairabad', district, state: 'Uttar Pradesh', landmark: 'Behind the primary school', isDefault: true }),
   );
   return { staff, courier, buyer };

@@ -2,6 +2,7 @@ import type { Category } from '@halbeej/core/catalogue/categories';
 import { NewProduct, type Quantity, type Toxicity } from '@halbeej/core/catalogue/productInput';
 import type { Crop, Soil } from '@halbeej/core/values/farming';
 import type { Bilingual } from '@halbeej/core/values/language';
+import type { Machine } from '../art/machines';
 import type { Motif } from '../art/motifs';
 import type { PackShape } from '../art/packs';
 import { type BrandKey, brands } from './brands';
@@ -9,7 +10,7 @@ import { type BrandKey, brands } from './brands';
 /** Both languages in one string, as `'English | हिंदी'`, or English alone. */
 export type Text = string;
 
-export type Pack = [size: string, rupees: number, mrpRupees: number, stock?: number];
+type Pack = [size: string, rupees: number, mrpRupees: number, stock?: number];
 
 export interface PackLook {
   shape: PackShape;
@@ -27,17 +28,18 @@ export interface Item {
   brand: BrandKey;
   name: Text;
   about: Text;
-  packs: Pack[];
+  packs: [Pack, ...Pack[]];
   specs: [key: Text, value: Text][];
   tax: [hsn: string, gstRatePct: number];
-  look: PackLook;
+  look: PackLook | { machine: Machine; colour?: string };
   crops?: Crop[];
   soils?: Soil[];
   dose?: Quantity;
   ingredient?: Text;
   toxicity?: Toxicity;
-  callToOrder?: boolean;
 }
+
+export type Listed = Pick<Item, 'code' | 'brand' | 'name' | 'about' | 'packs' | 'look'>;
 
 const USUAL_STOCK = 240;
 
@@ -75,6 +77,5 @@ export function toProduct(item: Item, [size, rupees, mrpRupees, stock]: Pack): N
     toxicity: item.toxicity,
     hsn,
     gstRatePct,
-    callToOrder: item.callToOrder,
   });
 }
