@@ -20,8 +20,12 @@ async function withPictures({ db }: Shop, item: Item): Promise<NewProduct[]> {
 export async function addProducts(shop: Shop, staffId: string): Promise<void> {
   const families = await Promise.all(items.map((item) => withPictures(shop, item)));
   // Further pack sizes go in first, so that new arrivals don't repeat an item.
-  const products = [...families.flatMap((packs) => packs.slice(1)), ...families.flatMap((packs) => packs.slice(0, 1))];
+  const products = [
+    ...families.flatMap((packs) => packs.slice(1)),
+    ...families.flatMap((packs) => packs.slice(0, 1)),
+  ];
   await shop.transaction(async (tx) => {
-    for (const product of products) await createProduct(tx, { id: staffId, at: shop.now() }, product);
+    for (const product of products)
+      await createProduct(tx, { id: staffId, at: shop.now() }, product);
   });
 }

@@ -1,9 +1,20 @@
 import type { Server } from '@halbeej/server/createServer';
 import { addProducts } from './catalogue';
+import { addCampaigns, addMissingDeals, extendCampaigns } from './offers';
 import { addPeople } from './people';
+import { addSettings } from './settings';
 
 /** Fills an empty database, one step for each subject, through the server's own functions. */
 export async function fillDemoShop({ shop }: Server): Promise<void> {
   const { staff } = await addPeople(shop);
+  await addSettings(shop);
   await addProducts(shop, staff.id);
+  await addMissingDeals(shop);
+  await addCampaigns(shop);
+}
+
+/** Run at each start, so that offers and deals are live however long ago the shop was filled. */
+export async function keepDemoFresh({ shop }: Server): Promise<void> {
+  await addMissingDeals(shop);
+  await extendCampaigns(shop);
 }

@@ -10,9 +10,22 @@ export async function addPeople(shop: Shop): Promise<Record<Role, UserRow>> {
   const [staff, courier, buyer] = await Promise.all([add('staff'), add('courier'), add('buyer')]);
 
   const district = 'Sitapur';
-  await saveFarm(shop.db, buyer.id, { crops: ['wheat'], soilType: 'alluvial', landAcres: 4, district });
+  await saveFarm(shop.db, buyer.id, {
+    crops: ['wheat'],
+    soilType: 'alluvial',
+    landAcres: 4,
+    district,
+  });
   await shop.transaction((tx) =>
-    saveAddress(tx, buyer.id, { ...testLogins.buyer, pin: '261131', line: 'Rampur, Khairabad', district, state: 'Uttar Pradesh', landmark: 'Behind the primary school', isDefault: true }),
+    saveAddress(tx, buyer.id, {
+      ...testLogins.buyer,
+      pin: '261131',
+      line: 'Rampur, Khairabad',
+      district,
+      state: 'Uttar Pradesh',
+      landmark: 'Behind the primary school',
+      isDefault: true,
+    }),
   );
   return { staff, courier, buyer };
 }

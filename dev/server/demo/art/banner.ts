@@ -18,6 +18,12 @@ export function banner(items: Item[]): Drawing {
     const item = items[index];
     return item ? place(x, y, scale, figure(item, item.packs[0][0])) : '';
   });
-  const art = group(rect(0, 0, 630, 300, DEEP_GREEN), disc(496, 150, 150, lighter(DEEP_GREEN, 0.08)), disc(486, 138, 112, GOLD), shape('M280 300q110-76 350-66v66z', darker(DEEP_GREEN, 0.25)), ...figures.reverse());
+  const art = group(
+    rect(0, 0, 630, 300, DEEP_GREEN),
+    disc(496, 150, 150, lighter(DEEP_GREEN, 0.08)),
+    disc(486, 138, 112, GOLD),
+    shape('M280 300q110-76 350-66v66z', darker(DEEP_GREEN, 0.25)),
+    ...figures.reverse(),
+  );
   return { width: 630, height: 300, art };
 }

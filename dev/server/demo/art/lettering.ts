@@ -1,9 +1,9 @@
-import { fileURLToPath } from 'node:url';
-import { type Font, openSync } from 'fontkit';
+import { readFileSync } from 'node:fs';
+import { create, type Font } from 'fontkit';
 import { place, shape, type Svg } from './svg';
 
 const fontFile = new URL('../../../../mobile/assets/fonts/Mukta-Bold.ttf', import.meta.url);
-const font = openSync(fileURLToPath(fontFile)) as Font;
+const font = create(readFileSync(fontFile)) as Font;
 
 /** Text centred on x = 0 and shrunk to fit. It is drawn as outlines, so needs no installed font. */
 export function lettering(text: string, y: number, size: number, fill: string, width: number): Svg {

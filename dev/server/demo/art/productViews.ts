@@ -18,21 +18,47 @@ export function figure(item: Item, size: string): Svg {
   const { shape, motif, title, subtitle } = item.look;
   const { name: brand } = brands[item.brand];
   const { toxicity } = item;
-  return packs[shape]({ brand, colour: colourOf(item), title, subtitle, size, motif: motifs[motif], toxicity });
+  return packs[shape]({
+    brand,
+    colour: colourOf(item),
+    title,
+    subtitle,
+    size,
+    motif: motifs[motif],
+    toxicity,
+  });
 }
 
 export function frontView(item: Item, size: string): Drawing {
   const colour = colourOf(item);
-  return square(group(rect(0, 0, 400, 400, lighter(colour, 0.84)), disc(200, 200, 172, lighter(colour, 0.92)), rect(0, 322, 400, 78, lighter(colour, 0.73)), place(200, 'machine' in item.look ? 340 : 360, 1, figure(item, size))));
+  return square(
+    group(
+      rect(0, 0, 400, 400, lighter(colour, 0.84)),
+      disc(200, 200, 172, lighter(colour, 0.92)),
+      rect(0, 322, 400, 78, lighter(colour, 0.73)),
+      place(200, 'machine' in item.look ? 340 : 360, 1, figure(item, size)),
+    ),
+  );
 }
 
 /** A machine in the field, or a pack's back label with the first of its specifications. */
 export function secondView(item: Item): Drawing {
   const colour = colourOf(item);
   if ('machine' in item.look) return fieldScene(item.look.machine, colour, 400);
-  const facts = item.specs.slice(0, 3).map(([key, value], row) =>
-    place(200, 212 + row * 54, 1, group(rect(-140, 0, 280, 1, lighter(colour, 0.75)), lettering(key.replace('|', '·'), 20, 14, colour, 280), lettering(bilingual(value).en, 43, 20, INK, 280))),
-  );
+  const facts = item.specs
+    .slice(0, 3)
+    .map(([key, value], row) =>
+      place(
+        200,
+        212 + row * 54,
+        1,
+        group(
+          rect(-140, 0, 280, 1, lighter(colour, 0.75)),
+          lettering(key.replace('|', '·'), 20, 14, colour, 280),
+          lettering(bilingual(value).en, 43, 20, INK, 280),
+        ),
+      ),
+    );
   return square(
     group(
       rect(0, 0, 400, 400, colour),
