@@ -21,7 +21,7 @@ export const campaigns: Campaign[] = [
     ...demoCoupons.wholeShop,
     shopWide: true,
     usesPerBuyer: 1,
-    codes: ['SPRAYER-BATTERY', 'MAIZE-SB909F1', 'MKP'],
+    codes: ['CUCUMBER-SHEETALF1', 'DAP', 'MKP'],
   },
   {
     title: 'Protect your crop | फसल की सुरक्षा',

@@ -7,9 +7,9 @@ const DEEP_GREEN = '#14491F';
 
 /** Where the first three items stand: one in front and two behind it. */
 const spots = [
-  { x: 486, y: 276, scale: 0.66 },
-  { x: 404, y: 262, scale: 0.48 },
-  { x: 566, y: 262, scale: 0.48 },
+  { x: 482, y: 266, scale: 0.6 },
+  { x: 410, y: 256, scale: 0.44 },
+  { x: 554, y: 256, scale: 0.44 },
 ];
 
 /** Products at the right. The left stays plain, for the headline that the app sets. */
@@ -20,8 +20,8 @@ export function banner(items: Item[]): Drawing {
   });
   const art = group(
     rect(0, 0, 630, 300, DEEP_GREEN),
-    disc(496, 150, 150, lighter(DEEP_GREEN, 0.08)),
-    disc(486, 138, 112, GOLD),
+    disc(482, 140, 132, lighter(DEEP_GREEN, 0.08)),
+    disc(482, 140, 106, GOLD),
     shape('M280 300q110-76 350-66v66z', darker(DEEP_GREEN, 0.25)),
     ...figures.reverse(),
   );

@@ -155,5 +155,5 @@ export function sickle(colour: string): Svg {
     rect(-16, -108, 32, 112, SHEEN, 14),
     rect(-16, -116, 32, 20, GOLD, 4),
   );
-  return place(76, -104, 2, motifs.wheat) + place(-84, -6, 1, tool, -2);
+  return place(72, -94, 1.9, motifs.grass) + place(-84, -6, 1, tool, -2);
 }

@@ -1,0 +1,50 @@
+import { Category } from '@halbeej/core/catalogue/categories';
+import { DAY } from '@halbeej/core/values/time';
+import { beforeAll, expect, test } from 'vitest';
+import { emptyShop } from '../../../test/support/emptyShop';
+import { newPerson } from '../../../test/support/people';
+import { campaigns } from './campaigns';
+import { fillDemoShop, keepDemoFresh } from './fill';
+import { demoCoupons, demoProducts } from './landmarks';
+
+const server = await emptyShop();
+beforeAll(() => fillDemoShop(server), 180_000);
+
+const liveOffers = async () => (await server.guest.get('/offers')).items;
+
+test('every category is stocked, and each product has a picture of its own', async () => {
+  const products = await server.sql('select category, images, name from products');
+  expect(products.length).toBeGreaterThan(90);
+  expect(new Set(products.map(({ category }) => category))).toEqual(new Set(Category.options));
+  expect(new Set(products.map(({ images }) => images[0])).size).toBe(products.length);
+  expect(products.filter(({ name }) => !name.hi)).toHaveLength(1);
+});
+
+test.each([0, 1, 20, 401])('offers and deals are live on a start %i days later', async (days) => {
+  server.clock.advance(days * DAY);
+  await keepDemoFresh(server);
+  await keepDemoFresh(server);
+  expect(await liveOffers()).toHaveLength(campaigns.length + 1);
+  expect((await server.guest.get('/deals')).items).toHaveLength(6);
+});
+
+test('no automatic offer covers the whole shop or a product that journeys rely on', async () => {
+  const covering = await server.sql(
+    `select title from offers
+     left join offer_products on offer_id = offers.id
+     left join products on products.id = product_id
+     where coupon_code is null and (shop_wide or sku = any($1))`,
+    [Object.values(demoProducts).map(({ sku }) => sku)],
+  );
+  expect(covering).toEqual([]);
+});
+
+test('an offer that staff ended stays ended after a restart', async () => {
+  const staff = await newPerson(server, 'staff');
+  const [{ id }] = await server.sql('select id from offers where coupon_code = $1', [
+    demoCoupons.organic.couponCode,
+  ]);
+  await staff.post(`/staff/offers/${id}/end`);
+  await keepDemoFresh(server);
+  expect(await liveOffers()).not.toContainEqual(expect.objectContaining({ id }));
+});
