@@ -1,3 +1,40 @@
 import { strings } from './strings';
 
-export const invoices = strings({ en: {}, hi: {} });
+export const invoices = strings({
+  en: {
+    title: 'Invoices',
+    titles: { invoice: 'Invoice {{number}}', credit_note: 'Credit note {{number}}' },
+    pdf: 'PDF',
+    notLoaded: 'The invoice did not load.',
+    waitingForBuyer: 'Your invoice is being prepared. It will appear here.',
+    waitingForStaff: 'This order’s invoice is waiting for tax details.',
+    seeMissing: 'See what is missing',
+    waiting_one: '{{count}} invoice is waiting. It is issued as soon as you fill these in.',
+    waiting_other: '{{count}} invoices are waiting. They are issued as soon as you fill these in.',
+    issuing: 'The waiting invoices are being issued.',
+    sellerTitle: 'Shop details',
+    sellerHint: 'Needs the legal name, address and GSTIN',
+    productHint_one: 'Needs a GST rate and HSN code · {{count}} order',
+    productHint_other: 'Needs a GST rate and HSN code · {{count}} orders',
+    emptyTitle: 'No invoices yet',
+    emptyHint: 'An order gets its invoice when you mark it shipped.',
+  },
+  hi: {
+    title: 'बिल',
+    titles: { invoice: 'बिल {{number}}', credit_note: 'क्रेडिट नोट {{number}}' },
+    pdf: 'PDF',
+    notLoaded: 'बिल नहीं खुल पाया।',
+    waitingForBuyer: 'आपका बिल बन रहा है। बनते ही यहाँ दिखेगा।',
+    waitingForStaff: 'टैक्स की जानकारी न होने से इस ऑर्डर का बिल रुका है।',
+    seeMissing: 'देखें क्या बाकी है',
+    waiting_one: '{{count}} बिल रुका है। यह जानकारी भरते ही बन जाएगा।',
+    waiting_other: '{{count}} बिल रुके हैं। यह जानकारी भरते ही बन जाएँगे।',
+    issuing: 'रुके हुए बिल बन रहे हैं।',
+    sellerTitle: 'दुकान की जानकारी',
+    sellerHint: 'कानूनी नाम, पता और GSTIN चाहिए',
+    productHint_one: 'GST दर और HSN कोड चाहिए · {{count}} ऑर्डर',
+    productHint_other: 'GST दर और HSN कोड चाहिए · {{count}} ऑर्डर',
+    emptyTitle: 'अभी कोई बिल नहीं',
+    emptyHint: 'ऑर्डर भेजते ही उसका बिल बन जाता है।',
+  },
+});

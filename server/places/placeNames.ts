@@ -37,9 +37,12 @@ export function readable(name: string): string | null {
 
 // The office's rank, and whatever follows it: "Rajpur S.O (Alwar)" is in Rajpur.
 const officeRank = /(?<=\S\s+|\))\(?(?:[BSHP]\.? ?O|G\.?P\.?O|MDG)\b.*$/i;
+const rankRunOn = /(?<=[a-z])\.?[BS]\.?O\.?$/;
 const sortingCentre = /\b(?:NDC|nodal delivery|parcel hub|BNPL)\b/i;
 
 /** The place that a post office is named after. */
 export function villageOf(office: string): string | null {
-  return sortingCentre.test(office) ? null : readable(office.replace(officeRank, ''));
+  return sortingCentre.test(office)
+    ? null
+    : readable(office.replace(officeRank, '').replace(rankRunOn, ''));
 }
