@@ -1,4 +1,6 @@
+import { createReadStream } from 'node:fs';
 import { ShopDetailsInput } from '@halbeej/core/shop/api';
+import { loadPinDirectory } from '@halbeej/server/places/pinDirectory';
 import { saveSettings } from '@halbeej/server/settings/settings';
 import type { Shop } from '@halbeej/server/shop';
 
@@ -23,4 +25,5 @@ const details = ShopDetailsInput.parse({
 
 export async function addSettings(shop: Shop): Promise<void> {
   await saveSettings(shop.db, { ...details, version: 0 });
+  await loadPinDirectory(shop, createReadStream(new URL('pins.csv', import.meta.url)));
 }
