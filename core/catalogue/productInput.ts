@@ -21,7 +21,7 @@ export type Quantity = z.output<typeof Quantity>;
 const SpecText = z.union([bilingualInput(200), requiredText(200).transform((en) => ({ en }))]);
 
 export const ProductFields = z.object({
-  sku: requiredText(64).nullish(),
+  sku: freeText(64).nullish(),
   category: Category,
   name: bilingualInput(300),
   description: z
@@ -33,7 +33,7 @@ export const ProductFields = z.object({
   originCountry: freeText(60).default(''),
   packSize: freeText(100).default(''),
   /** Shared by the packs of one item. */
-  familyKey: requiredText(300).nullish(),
+  familyKey: freeText(300).nullish(),
   pricePaise: Paise.min(1),
   mrpPaise: Paise.min(1),
   images: z.array(PicturePath).max(10).default([]),
@@ -56,13 +56,19 @@ export const ProductFields = z.object({
 });
 export type ProductFields = z.output<typeof ProductFields>;
 
-export const NewProduct = ProductFields.extend({
-  stock: z.int().min(0).max(MAX_STOCK).default(0),
-}).refine((product) => product.pricePaise <= product.mrpPaise, {
+const withinMrp = z.refine<ProductFields>((product) => product.pricePaise <= product.mrpPaise, {
   path: ['pricePaise'],
   ...because('price_above_mrp'),
 });
+
+export const NewProduct = ProductFields.extend({
+  stock: z.int().min(0).max(MAX_STOCK).default(0),
+}).check(withinMrp);
 export type NewProduct = z.output<typeof NewProduct>;
 
 /** The version of the record that an edit was made on. */
 export const Version = z.int32().min(1);
+
+/** It has no stock: that changes by movements, so an edit cannot bring sold units back. */
+export const ProductEdit = ProductFields.extend({ version: Version }).check(withinMrp);
+export type ProductEdit = z.output<typeof ProductEdit>;

@@ -36,6 +36,13 @@ export function pricedAt(now: Now): SQL {
   return sql`(${shelfPrices.validFrom} <= ${now} and ${shelfPrices.validUntil} > ${now})`;
 }
 
+/** Joins a product to its price. Only an active product has one. */
+export function itsPriceAt(now: Now): SQL {
+  return sql`${shelfPrices.productId} = ${products.id} and ${pricedAt(now)}`;
+}
+
+export const itsStock = eq(stockLevels.productId, products.id);
+
 type CardQuery = PgSelect<
   'products',
   typeof cardColumns,
@@ -48,7 +55,7 @@ export function selectCards(db: Db, now: Now): CardQuery {
   return db
     .select(cardColumns)
     .from(products)
-    .innerJoin(shelfPrices, sql`${shelfPrices.productId} = ${products.id} and ${pricedAt(now)}`)
-    .innerJoin(stockLevels, eq(stockLevels.productId, products.id))
+    .innerJoin(shelfPrices, itsPriceAt(now))
+    .innerJoin(stockLevels, itsStock)
     .$dynamic();
 }

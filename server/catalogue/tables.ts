@@ -17,6 +17,11 @@ import {
 } from 'drizzle-orm/pg-core';
 import { isOneOf, moment, paise, primaryId } from '../platform/columns';
 
+// A query must spell these as its index does, or the index goes unused.
+export const lacksHindi = sql`(products.active and coalesce(products.name ->> 'hi', '') = '')`;
+export const lacksGst = sql`(products.active and (products.gst_rate_pct is null or products.hsn is null))`;
+export const staffSearchText = sql`(coalesce(sku, '') || ' ' || brand || ' ' || (name ->> 'en') || ' ' || coalesce(name ->> 'hi', '') || ' ' || pack_size)`;
+
 export const products = pgTable(
   'products',
   {
@@ -43,6 +48,8 @@ export const products = pgTable(
     gstRatePct: numeric({ mode: 'number', precision: 4, scale: 2 }),
     callToOrder: boolean().notNull(),
     active: boolean().notNull(),
+    /** How many reviews gave 1 to 5 stars. Triggers on `reviews` keep this, the sum and the count. */
+    starCounts: integer().array().notNull().default([0, 0, 0, 0, 0]),
     ratingSum: integer().notNull().default(0),
     ratingCount: integer().notNull().default(0),
     /** The average as buyers see it, to one decimal. Zero stands for no reviews, and sorts last. */
@@ -58,6 +65,13 @@ export const products = pgTable(
     index('products_by_family')
       .on(t.familyKey)
       .where(sql`${t.familyKey} is not null`),
+    index('products_by_category').on(t.category, t.id),
+    index('products_by_text').using('gin', sql`${staffSearchText} gin_trgm_ops`),
+    index('products_missing_hindi').on(t.id).where(lacksHindi),
+    index('products_no_gst').on(t.id).where(lacksGst),
+    index('products_inactive')
+      .on(t.id)
+      .where(sql`not active`),
     check('products_category', isOneOf(t.category, Category.options)),
     check('products_toxicity', isOneOf(t.toxicity, Toxicity.options)),
     check('products_price', sql`${t.pricePaise} between 1 and ${t.mrpPaise}`),

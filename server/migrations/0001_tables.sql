@@ -84,6 +84,7 @@ CREATE TABLE "products" (
 	"gst_rate_pct" numeric(4, 2),
 	"call_to_order" boolean NOT NULL,
 	"active" boolean NOT NULL,
+	"star_counts" integer[] DEFAULT '{0,0,0,0,0}' NOT NULL,
 	"rating_sum" integer DEFAULT 0 NOT NULL,
 	"rating_count" integer DEFAULT 0 NOT NULL,
 	"rating" double precision GENERATED ALWAYS AS (round(rating_sum::numeric / greatest(rating_count, 1), 1)) STORED NOT NULL,
@@ -117,6 +118,15 @@ CREATE TABLE "changes" (
 	"author_id" uuid,
 	"at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "changes_kind" CHECK ("changes"."kind" in ('price', 'mrp', 'stock', 'role'))
+);
+--> statement-breakpoint
+CREATE TABLE "product_tags" (
+	"product_id" uuid NOT NULL,
+	"tag" text NOT NULL,
+	"category" text NOT NULL,
+	"rating" double precision NOT NULL,
+	"soils" text[] NOT NULL,
+	CONSTRAINT "product_tags_pk" PRIMARY KEY("product_id","tag")
 );
 --> statement-breakpoint
 CREATE TABLE "idempotency_keys" (
@@ -333,6 +343,18 @@ CREATE TABLE "zones" (
 	CONSTRAINT "zones_days" CHECK ("zones"."days" >= 0)
 );
 --> statement-breakpoint
+CREATE TABLE "reviews" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"product_id" uuid NOT NULL,
+	"order_id" uuid NOT NULL,
+	"stars" integer NOT NULL,
+	"text" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "reviews_stars" CHECK ("reviews"."stars" between 1 and 5),
+	CONSTRAINT "reviews_length" CHECK (length("reviews"."text") <= 500)
+);
+--> statement-breakpoint
 CREATE TABLE "shop_settings" (
 	"id" boolean PRIMARY KEY DEFAULT true NOT NULL,
 	"details" jsonb NOT NULL,
@@ -379,6 +401,9 @@ ALTER TABLE "refunds" ADD CONSTRAINT "refunds_user_id_users_id_fk" FOREIGN KEY (
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_paid_by_id_users_id_fk" FOREIGN KEY ("paid_by_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "zone_prefixes" ADD CONSTRAINT "zone_prefixes_zone_id_zones_id_fk" FOREIGN KEY ("zone_id") REFERENCES "public"."zones"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stock_levels" ADD CONSTRAINT "stock_levels_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_team" ON "users" USING btree ("role") WHERE "users"."role" <> 'buyer';--> statement-breakpoint
@@ -386,12 +411,18 @@ CREATE INDEX "addresses_by_user" ON "addresses" USING btree ("user_id");--> stat
 CREATE UNIQUE INDEX "addresses_one_default" ON "addresses" USING btree ("user_id") WHERE "addresses"."is_default";--> statement-breakpoint
 CREATE UNIQUE INDEX "products_sku" ON "products" USING btree (lower("sku"));--> statement-breakpoint
 CREATE INDEX "products_by_family" ON "products" USING btree ("family_key") WHERE "products"."family_key" is not null;--> statement-breakpoint
+CREATE INDEX "products_by_category" ON "products" USING btree ("category","id");--> statement-breakpoint
+CREATE INDEX "products_by_text" ON "products" USING gin ((coalesce(sku, '') || ' ' || brand || ' ' || (name ->> 'en') || ' ' || coalesce(name ->> 'hi', '') || ' ' || pack_size) gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "products_missing_hindi" ON "products" USING btree ("id") WHERE (products.active and coalesce(products.name ->> 'hi', '') = '');--> statement-breakpoint
+CREATE INDEX "products_no_gst" ON "products" USING btree ("id") WHERE (products.active and (products.gst_rate_pct is null or products.hsn is null));--> statement-breakpoint
+CREATE INDEX "products_inactive" ON "products" USING btree ("id") WHERE not active;--> statement-breakpoint
 CREATE INDEX "cash_collections_by_courier" ON "cash_collections" USING btree ("courier_id","collected_at");--> statement-breakpoint
 CREATE INDEX "cash_collections_by_receiver" ON "cash_collections" USING btree ("received_by_id");--> statement-breakpoint
 CREATE INDEX "cash_collections_in_hand" ON "cash_collections" USING btree ("courier_id") WHERE "cash_collections"."handed_in_at" is null;--> statement-breakpoint
 CREATE INDEX "changes_by_subject" ON "changes" USING btree ("subject_id","id");--> statement-breakpoint
 CREATE INDEX "changes_by_kind" ON "changes" USING btree ("kind","id");--> statement-breakpoint
 CREATE INDEX "changes_by_author" ON "changes" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "product_tags_best" ON "product_tags" USING btree ("tag","category","rating","product_id");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_by_age" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "tax_documents_one_invoice" ON "tax_documents" USING btree ("order_id") WHERE "tax_documents"."kind" = 'invoice';--> statement-breakpoint
 CREATE INDEX "tax_documents_by_order" ON "tax_documents" USING btree ("order_id");--> statement-breakpoint
@@ -417,4 +448,6 @@ CREATE INDEX "refunds_by_user" ON "refunds" USING btree ("user_id");--> statemen
 CREATE INDEX "refunds_by_staff" ON "refunds" USING btree ("paid_by_id");--> statement-breakpoint
 CREATE INDEX "refunds_owed" ON "refunds" USING btree ("id") WHERE "refunds"."stuck_at" is not null;--> statement-breakpoint
 CREATE INDEX "refunds_to_check" ON "refunds" USING btree ("next_check_at") WHERE "refunds"."next_check_at" is not null;--> statement-breakpoint
-CREATE INDEX "zone_prefixes_by_zone" ON "zone_prefixes" USING btree ("zone_id");
+CREATE INDEX "zone_prefixes_by_zone" ON "zone_prefixes" USING btree ("zone_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "reviews_one_each" ON "reviews" USING btree ("user_id","product_id");--> statement-breakpoint
+CREATE INDEX "reviews_by_product" ON "reviews" USING btree ("product_id","id");

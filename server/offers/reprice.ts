@@ -1,5 +1,7 @@
-import { sql } from 'drizzle-orm';
+import { lte, sql } from 'drizzle-orm';
 import type { Tx } from '../platform/database';
+import type { Shop } from '../shop';
+import { shelfPrices } from './tables';
 
 /**
  * Shelf prices come from products and offers together, so a change to either must see the other's
@@ -52,5 +54,21 @@ export async function reprice(tx: Tx, productIds: string[], now: Date): Promise<
       left join covering on covering.product_id = periods.product_id
         and starts_at < valid_until and ends_at >= valid_until
       group by shelved.id, valid_from, valid_until, category, price_paise`);
+  }
+}
+
+/** Clears away periods that are over. No price depends on it: it only keeps the indexes short. */
+export async function dropPastPrices(shop: Shop): Promise<void> {
+  const now = shop.now();
+  const stale = await shop.db
+    .selectDistinct({ id: shelfPrices.productId })
+    .from(shelfPrices)
+    .where(lte(shelfPrices.validUntil, now));
+  for (let done = 0; done < stale.length; done += BATCH) {
+    const ids = stale.slice(done, done + BATCH).map(({ id }) => id);
+    await shop.transaction(async (tx) => {
+      await lockPrices(tx, 'offers');
+      await reprice(tx, ids, now);
+    });
   }
 }

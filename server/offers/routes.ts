@@ -9,6 +9,7 @@ import {
   readOffer,
   readStaffOffer,
 } from './reading';
+import { dropPastPrices } from './reprice';
 
 export const offersSubject: Subject = {
   endpoints: [
@@ -37,4 +38,5 @@ export const offersSubject: Subject = {
       }),
     ),
   ],
+  jobs: [{ name: 'drop_past_prices', schedule: '0 21 * * *', run: dropPastPrices }],
 };
