@@ -1,7 +1,7 @@
 import { toCartProduct } from '@halbeej/core/cart/edits';
 import type { ProductCard } from '@halbeej/core/catalogue/card';
 import { router } from 'expo-router';
-import { addRequested } from '@/store/cart/draft';
+import { addToCart } from '@/store/cart/changes';
 import { useAppStore } from './useStore';
 
 /** Adds to what the cart holds. A guest is sent to sign in, and the products follow them. */
@@ -9,9 +9,9 @@ export function useAddToCart(): (additions: { product: ProductCard; qty: number 
   const store = useAppStore();
 
   return (additions) => {
-    store.dispatch(
-      addRequested(additions.map(({ product, qty }) => ({ product: toCartProduct(product), qty }))),
+    const isTaken = store.dispatch(
+      addToCart(additions.map(({ product, qty }) => ({ product: toCartProduct(product), qty }))),
     );
-    if (!store.getState().session.user) router.navigate('/sign-in');
+    if (isTaken && !store.getState().session.user) router.navigate('/sign-in');
   };
 }

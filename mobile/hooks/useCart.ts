@@ -2,26 +2,24 @@ import type { PricedCart } from '@halbeej/core/cart/api';
 import { qtyIn } from '@halbeej/core/cart/edits';
 import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
+import type { Query } from '@/components/ui/query';
 import { selectCart, selectUnsaved } from '@/store/cart/draft';
 import { useCartQuery } from '@/store/endpoints/cart';
 import { useAppSelector } from './useStore';
 
-interface CartView {
-  data: PricedCart | undefined;
-  error: unknown;
-  isFetching: boolean;
+interface CartQuery extends Query<PricedCart> {
   /** Some of what shows has not reached the server yet. */
   isSaving: boolean;
-  refetch(): unknown;
 }
 
 /** The cart for a signed-in screen. Prices and stock are read afresh each time it is opened. */
-export function useCart(): CartView {
-  const { error, isFetching, refetch } = useCartQuery();
-  const data = useAppSelector(selectCart);
+export function useCart(): CartQuery {
+  const query = useCartQuery();
+  const currentData = useAppSelector(selectCart);
   const isSaving = useAppSelector((state) => selectUnsaved(state).length > 0);
+  const { refetch } = query;
   useFocusEffect(useCallback(() => void refetch(), [refetch]));
-  return { data, error, isFetching, isSaving, refetch };
+  return { ...query, currentData, isSaving };
 }
 
 /** How many different products the cart holds. */

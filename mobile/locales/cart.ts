@@ -4,7 +4,6 @@ export const cart = strings({
   en: {
     title: 'Cart',
     add: 'Add to cart',
-    addNamed: 'Add to cart: {{name}}',
     soldOut: 'Sold out',
     withdrawn: 'No longer sold',
     onlyLeft: 'Only {{qty}} left',
@@ -45,7 +44,6 @@ export const cart = strings({
   hi: {
     title: 'कार्ट',
     add: 'कार्ट में डालें',
-    addNamed: 'कार्ट में डालें: {{name}}',
     soldOut: 'स्टॉक खत्म',
     withdrawn: 'अब नहीं बिकता',
     onlyLeft: 'सिर्फ़ {{qty}} बाकी',

@@ -24,7 +24,6 @@ export const orders = strings({
     delivery: 'Delivery',
     total: 'Total',
     saved: 'You save {{amount}} on the MRP',
-    by: 'by {{name}}',
     status: {
       pending_payment: 'Payment pending',
       placed: 'Placed',
@@ -35,6 +34,7 @@ export const orders = strings({
       cancelled: 'Cancelled',
       payment_failed: 'Payment failed',
     },
+    paymentStarted: 'Payment started',
     notDelivered: 'Could not be delivered',
     reasons: {
       nobody_home: 'Nobody at home',
@@ -55,7 +55,6 @@ export const orders = strings({
     },
     code: {
       title: 'Delivery code',
-      label: 'Delivery code {{digits}}',
       hint: 'Tell it to the courier only when the parcel is in your hands. It shows without internet too.',
       cash: 'Keep {{amount}} in cash ready.',
     },
@@ -95,7 +94,6 @@ export const orders = strings({
     delivery: 'डिलीवरी',
     total: 'कुल',
     saved: 'MRP से {{amount}} की बचत',
-    by: '{{name}} ने किया',
     status: {
       pending_payment: 'पेमेंट बाकी',
       placed: 'ऑर्डर लगा',
@@ -106,6 +104,7 @@ export const orders = strings({
       cancelled: 'रद्द हुआ',
       payment_failed: 'पेमेंट नहीं हुआ',
     },
+    paymentStarted: 'पेमेंट शुरू हुआ',
     notDelivered: 'डिलीवरी नहीं हो पाई',
     reasons: {
       nobody_home: 'घर पर कोई नहीं मिला',
@@ -126,7 +125,6 @@ export const orders = strings({
     },
     code: {
       title: 'डिलीवरी कोड',
-      label: 'डिलीवरी कोड {{digits}}',
       hint: 'पार्सल हाथ में आने पर ही यह कोड बताएँ। यह बिना इंटरनेट के भी दिखेगा।',
       cash: '{{amount}} नकद तैयार रखें।',
     },

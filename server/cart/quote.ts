@@ -69,6 +69,8 @@ export interface Wish {
   userId: string | null;
   items: CartItem[];
   couponCode: string | null;
+  /** Staff taking an order by phone may also sell what is call-to-order. */
+  byPhone?: boolean;
 }
 
 function lookUp(db: Db, wish: Wish, at: Date, forgives: boolean): Promise<Facts[]> {
@@ -87,7 +89,7 @@ function couponProblem({ couponPeriod, couponUsedUp }: Facts, at: Date): CouponP
   return couponUsedUp ? 'coupon_used_up' : null;
 }
 
-function wantedLine(rows: Facts[], { productId, qty }: CartItem): WantedLine {
+function wantedLine(rows: Facts[], { productId, qty }: CartItem, byPhone: boolean): WantedLine {
   const row = rows.find(({ product }) => product?.productId === productId);
   if (!row?.product) throw new Refusal('not_found', { productId });
   const { active, callToOrder, ...product } = row.product;
@@ -97,14 +99,14 @@ function wantedLine(rows: Facts[], { productId, qty }: CartItem): WantedLine {
     offerPricePaise: row.offerPricePaise ?? product.pricePaise,
     couponPct: row.couponPct,
     stock: row.stock,
-    onSale: active && !callToOrder,
+    onSale: active && (byPhone || !callToOrder),
     requestedQty: qty,
   };
 }
 
-function price(rows: Facts[], { items, couponCode }: Wish, at: Date): PricedCart {
+function price(rows: Facts[], { items, couponCode, byPhone = false }: Wish, at: Date): PricedCart {
   return priceCart(
-    items.map((item) => wantedLine(rows, item)),
+    items.map((item) => wantedLine(rows, item, byPhone)),
     couponCode ? { code: couponCode, problem: couponProblem(only(rows), at) } : null,
   );
 }

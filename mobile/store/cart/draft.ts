@@ -10,7 +10,7 @@ import { addSlice } from '../slices';
 /** Why the cart does not hold what was asked for. */
 export type CartNotice =
   | { kind: 'stock' | 'limit'; name: Bilingual; qty: number }
-  | { kind: 'full' }
+  | { kind: 'full' | 'offline' }
   | { kind: 'refused'; problem: Problem };
 
 interface Draft {

@@ -1,20 +1,11 @@
-import { type Cart, MAX_LINES, MAX_QTY } from '@halbeej/core/cart/api';
-import { applyEdits, type CartEdit, mostOf, qtyIn } from '@halbeej/core/cart/edits';
+import type { Cart } from '@halbeej/core/cart/api';
+import { applyEdits, type CartEdit } from '@halbeej/core/cart/edits';
 import type { AppThunk } from '..';
 import { cartApi } from '../endpoints/cart';
 import { listen } from '../listeners';
 import { asProblem } from '../problem';
 import { signedOut } from '../session';
-import {
-  answered,
-  edited,
-  noticed,
-  selectCart,
-  selectSavedCart,
-  selectUnsaved,
-  selectWaiting,
-  waitEnded,
-} from './draft';
+import { answered, edited, noticed, selectSavedCart, selectUnsaved } from './draft';
 
 /** Taps closer together than this go out as one request. */
 const TAP_PAUSE_MS = 400;
@@ -93,25 +84,5 @@ listen({
       );
       if (cut) dispatch(noticed({ kind: 'stock', name: cut.name, qty: cut.qty }));
     }
-  },
-});
-
-listen({
-  predicate: (_, now) => selectWaiting(now).length > 0 && selectCart(now) !== undefined,
-  effect: (_, { dispatch, getState }) => {
-    const [waiting, cart] = [selectWaiting(getState()), selectCart(getState())];
-    if (!cart) return;
-    dispatch(waitEnded());
-
-    const edits = waiting.map(({ product, qty: added }) => {
-      const wanted = qtyIn(cart, product.productId) + added;
-      const qty = Math.min(wanted, mostOf(product));
-      const kind = qty === MAX_QTY ? 'limit' : 'stock';
-      if (qty < wanted) dispatch(noticed({ kind, name: product.name, qty }));
-      return { product, qty };
-    });
-    dispatch(
-      applyEdits(cart, edits).length > MAX_LINES ? noticed({ kind: 'full' }) : edited(edits),
-    );
   },
 });
