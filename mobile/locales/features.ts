@@ -24,6 +24,7 @@ export { productEditor } from './productEditor';
 export { rentalDesk } from './rentalDesk';
 export { rentals } from './rentals';
 export { reviews } from './reviews';
+export { root } from './root';
 export { search } from './search';
 export { settings } from './settings';
 export { spreadsheets } from './spreadsheets';

@@ -4,7 +4,7 @@ import type { Services } from '@/services';
 import { type Call, send } from './client';
 import { clocksCompared, reachabilityChanged } from './connection';
 import { type Problem, toProblem } from './problem';
-import { type Session, signedOut } from './session';
+import { type Session, sessionExpired, signedOut } from './session';
 import { findSaved, firstReplyOf, keptReadStarted, type ShelfName, type Shelves } from './shelves';
 
 interface CallOptions {
@@ -41,7 +41,10 @@ export const callServer: BaseQueryFn<Call, unknown, Problem, CallOptions, CallMe
     // Saved data that could not be refreshed in time belongs under the Offline bar too.
     const showsLink = !signal.aborted && (outcome.code !== 'timeout' || saved);
     if (showsLink) dispatch(reachabilityChanged(outcome.status !== undefined));
-    if (token && outcome.status === HttpStatusCode.Unauthorized) dispatch(signedOut());
+    if (token && outcome.status === HttpStatusCode.Unauthorized) {
+      dispatch(sessionExpired());
+      dispatch(signedOut());
+    }
     return { error: outcome };
   }
 

@@ -1,6 +1,6 @@
 import type { Route } from '@halbeej/core/api/route';
 import { SECOND } from '@halbeej/core/values/time';
-import axios, { type AxiosResponse, HttpStatusCode } from 'axios';
+import axios, { type AxiosRequestConfig, type AxiosResponse, HttpStatusCode } from 'axios';
 
 export interface Call {
   route: Route;
@@ -19,12 +19,22 @@ interface Sender {
 }
 
 const TIMEOUT = 15 * SECOND;
-const UPLOAD_TIMEOUT = 600 * SECOND;
+const FILE_TIMEOUT = 600 * SECOND;
 
 const client = axios.create({
   transitional: { clarifyTimeoutError: true },
   validateStatus: (status) => status === HttpStatusCode.Ok || status === HttpStatusCode.NotModified,
 });
+
+const download: AxiosRequestConfig = {
+  responseType: 'arraybuffer',
+  timeout: FILE_TIMEOUT,
+  // A refusal is still JSON.
+  transformResponse: (bytes: ArrayBuffer, headers) =>
+    String(headers['content-type']).includes('json')
+      ? JSON.parse(new TextDecoder().decode(bytes))
+      : bytes,
+};
 
 export function send(
   { route, params = {}, query, headers, body }: Call,
@@ -41,7 +51,8 @@ export function send(
       ...(etag && { 'if-none-match': etag }),
     },
     data: route.method === 'GET' ? undefined : (body ?? {}),
-    timeout: route.upload ? UPLOAD_TIMEOUT : TIMEOUT,
+    timeout: route.upload ? FILE_TIMEOUT : TIMEOUT,
     signal,
+    ...('file' in route.reply && download),
   });
 }

@@ -114,3 +114,13 @@ export function selectSavedAt(
   if (own) return own.savedAt;
   return inUse.length > 0 ? Math.min(...inUse.map(({ savedAt }) => savedAt)) : null;
 }
+
+/** After a crash, which one of them may have caused. With no link they could not be had again. */
+export const forgetRepliesInUse: AppThunk = (dispatch, getState) => {
+  const {
+    connection,
+    api: { queries },
+  } = getState();
+  if (connection.isOnline) Object.keys(queries).forEach((key) => dispatch(replyWithdrawn(key)));
+  dispatch(api.util.resetApiState());
+};

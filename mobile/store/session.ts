@@ -1,5 +1,5 @@
 import type { User } from '@halbeej/core/accounts/api';
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 export interface Session {
   token: string | null;
@@ -22,5 +22,8 @@ export const session = createSlice({
     signedOut: () => guest,
   },
 });
+
+/** The server no longer accepts the token. A sign-out follows. */
+export const sessionExpired = createAction('session/expired');
 
 export const { signedIn, tokenRestored, userChanged, signedOut } = session.actions;

@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react';
+import { useAccountSync } from '@/hooks/useAccountSync';
+
+/** What runs for as long as the app is open, whichever screen shows. */
+export function Background(): ReactNode {
+  useAccountSync();
+  return null;
+}
