@@ -1,7 +1,7 @@
 import { DAY, HOUR, istDate, istWallClock, MINUTE, SECOND } from '@halbeej/core/values/time';
 import { parseISO } from 'date-fns/parseISO';
 import { useLocale } from './useLocale';
-import { useServices } from './useServices';
+import { useNow } from './useNow';
 
 /** A calendar date (`YYYY-MM-DD`), or a moment as ISO text or milliseconds. */
 type When = string | number;
@@ -42,7 +42,7 @@ function partOfDay(hour: number): 'smallHours' | 'morning' | 'afternoon' | 'even
 /** Dates and times in the current language and in Indian time. */
 export function useDates(): Dates {
   const { t } = useLocale();
-  const { clock } = useServices();
+  const now = useNow();
 
   const dayMonth = (when: When): string => {
     const day = dayInIndia(when);
@@ -75,7 +75,7 @@ export function useDates(): Dates {
     dateTime: (when) => `${date(when)}, ${time(when)}`,
     range: (from, to) => (date(from) === date(to) ? date(to) : `${dayMonth(from)} – ${date(to)}`),
     ago: (when) => {
-      const age = clock.now().getTime() - new Date(when).getTime();
+      const age = +now - +new Date(when);
       return age < MINUTE ? t('common.time.justNow') : t('common.time.ago', { span: span(age) });
     },
   };

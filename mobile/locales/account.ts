@@ -1,3 +1,90 @@
 import { strings } from './strings';
 
-export const account = strings({ en: {}, hi: {} });
+export const account = strings({
+  en: {
+    tabs: {
+      home: 'Home',
+      categories: 'Categories',
+      rent: 'Rent',
+      cart: 'Cart',
+      account: 'Account',
+    },
+    guest: {
+      title: 'Welcome to HalBeej',
+      hint: 'Sign in to order, rent equipment and follow your deliveries.',
+    },
+    editProfile: 'Edit profile',
+    groups: { work: 'Work', activity: 'My activity', settings: 'Settings', support: 'Support' },
+    rows: {
+      staff: { title: 'Staff section', hint: 'Orders, products and the shop' },
+      courier: { title: 'My deliveries', hint: 'Parcels assigned to you' },
+      orders: { title: 'My orders', hint: 'Track, cancel or buy again' },
+      rentals: { title: 'My rentals', hint: 'Equipment you asked for' },
+      uic: { title: 'UIC recharge', hint: 'Balance and past recharges' },
+      inbox: { title: 'Inbox', hint: 'News of your orders and rentals' },
+      farm: { title: 'Farm profile', hint: 'Crops, soil and land' },
+      addresses: { title: 'My addresses', hint: 'Where we deliver' },
+      help: { title: 'Help', hint: 'Common questions, or call us' },
+      tickets: { title: 'My complaints', hint: 'Problems you told us about' },
+      about: { title: 'About HalBeej', hint: 'The shop and your privacy' },
+    },
+    signOut: {
+      action: 'Sign out',
+      title: 'Sign out of this phone?',
+      hint: 'Your orders and cart stay in your account.',
+    },
+    deleteAccount: 'Delete account',
+    language: {
+      title: 'Language',
+      hint: 'The app and our SMS will use this language.',
+      switchTo: 'Change language to {{language}}',
+    },
+    farm: {
+      why: 'Tell us what you grow, and Home will show what suits your farm first.',
+      crops: 'Crops you grow',
+      soil: 'Soil type',
+      acres: 'Land (acres)',
+      saved: 'Farm profile saved',
+    },
+  },
+  hi: {
+    tabs: { home: 'होम', categories: 'श्रेणियाँ', rent: 'किराया', cart: 'कार्ट', account: 'खाता' },
+    guest: {
+      title: 'हल बीज में आपका स्वागत है',
+      hint: 'ऑर्डर करने, मशीन किराए पर लेने और डिलीवरी देखने के लिए साइन इन करें।',
+    },
+    editProfile: 'प्रोफ़ाइल बदलें',
+    groups: { work: 'काम', activity: 'मेरा लेन-देन', settings: 'सेटिंग', support: 'सहायता' },
+    rows: {
+      staff: { title: 'स्टाफ़ सेक्शन', hint: 'ऑर्डर, सामान और दुकान' },
+      courier: { title: 'मेरी डिलीवरी', hint: 'आपको सौंपे गए पार्सल' },
+      orders: { title: 'मेरे ऑर्डर', hint: 'देखें, रद्द करें या फिर मँगाएँ' },
+      rentals: { title: 'मेरी बुकिंग', hint: 'किराए पर माँगी गई मशीनें' },
+      uic: { title: 'UIC रिचार्ज', hint: 'बैलेंस और पिछले रिचार्ज' },
+      inbox: { title: 'संदेश', hint: 'आपके ऑर्डर और बुकिंग की खबर' },
+      farm: { title: 'मेरा खेत', hint: 'फ़सलें, मिट्टी और ज़मीन' },
+      addresses: { title: 'मेरे पते', hint: 'जहाँ सामान पहुँचाना है' },
+      help: { title: 'मदद', hint: 'आम सवाल देखें या फ़ोन करें' },
+      tickets: { title: 'मेरी शिकायतें', hint: 'आपकी बताई हुई दिक्कतें' },
+      about: { title: 'हल बीज के बारे में', hint: 'दुकान और आपकी निजी जानकारी' },
+    },
+    signOut: {
+      action: 'साइन आउट करें',
+      title: 'इस फ़ोन से साइन आउट करें?',
+      hint: 'आपके ऑर्डर और कार्ट आपके खाते में बने रहेंगे।',
+    },
+    deleteAccount: 'खाता मिटाएँ',
+    language: {
+      title: 'भाषा',
+      hint: 'ऐप और हमारे SMS इसी भाषा में होंगे।',
+      switchTo: 'भाषा बदलकर {{language}} करें',
+    },
+    farm: {
+      why: 'बताइए आप क्या उगाते हैं। होम पर आपके खेत के काम का सामान पहले दिखेगा।',
+      crops: 'आपकी फ़सलें',
+      soil: 'मिट्टी',
+      acres: 'ज़मीन (एकड़)',
+      saved: 'खेत की जानकारी सेव हो गई',
+    },
+  },
+});

@@ -1,3 +1,72 @@
 import { strings } from './strings';
 
-export const staff = strings({ en: {}, hi: {} });
+export const staff = strings({
+  en: {
+    tabs: { home: 'Home', orders: 'Orders', products: 'Products', more: 'More' },
+    guard: {
+      signInHint: 'This part is for people who work at the shop.',
+      title: 'Your account cannot open this',
+      hint: 'If you work at the shop, ask a staff member to add your number to the team.',
+    },
+    backToShop: 'Back to the shop',
+    groups: {
+      orders: 'Orders and money',
+      catalogue: 'Catalogue',
+      rentals: 'Equipment rental',
+      support: 'Support',
+      shop: 'Shop',
+    },
+    pages: {
+      phoneOrder: 'Phone order',
+      refunds: 'Refunds',
+      recharges: 'UIC recharges',
+      invoices: 'Invoices',
+      offers: 'Offers',
+      import: 'Import products',
+      export: 'Export',
+      rentals: 'Rental requests',
+      listings: 'Rental listings',
+      suppliers: 'Suppliers',
+      tickets: 'Complaints',
+      faq: 'FAQ',
+      settings: 'Shop settings',
+      zones: 'Delivery zones',
+      team: 'Team',
+      history: 'Change history',
+    },
+  },
+  hi: {
+    tabs: { home: 'होम', orders: 'ऑर्डर', products: 'सामान', more: 'और' },
+    guard: {
+      signInHint: 'यह हिस्सा दुकान में काम करने वालों के लिए है।',
+      title: 'यह आपके खाते से नहीं खुलेगा',
+      hint: 'अगर आप दुकान में काम करते हैं, तो स्टाफ़ से अपना नंबर टीम में जुड़वाएँ।',
+    },
+    backToShop: 'दुकान पर लौटें',
+    groups: {
+      orders: 'ऑर्डर और पैसा',
+      catalogue: 'सामान की सूची',
+      rentals: 'मशीन किराया',
+      support: 'सहायता',
+      shop: 'दुकान',
+    },
+    pages: {
+      phoneOrder: 'फ़ोन पर ऑर्डर',
+      refunds: 'रिफ़ंड',
+      recharges: 'UIC रिचार्ज',
+      invoices: 'बिल',
+      offers: 'ऑफ़र',
+      import: 'फ़ाइल से सामान जोड़ें',
+      export: 'फ़ाइल में निकालें',
+      rentals: 'किराए की बुकिंग',
+      listings: 'किराए की मशीनें',
+      suppliers: 'सप्लायर',
+      tickets: 'शिकायतें',
+      faq: 'आम सवाल',
+      settings: 'दुकान की सेटिंग',
+      zones: 'डिलीवरी के इलाके',
+      team: 'टीम',
+      history: 'बदलावों का रिकॉर्ड',
+    },
+  },
+});

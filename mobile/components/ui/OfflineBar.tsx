@@ -3,22 +3,22 @@ import { StyleSheet } from 'react-native';
 import { colors, layout, space } from '@/constants/theme';
 import { useDates } from '@/hooks/useDates';
 import { useLocale } from '@/hooks/useLocale';
+import { useSavedAt } from '@/hooks/useSavedAt';
 import { Icon } from './Icon';
 import { Row } from './Row';
 import { Text } from './Text';
 
-export function OfflineBar({ savedAt }: { savedAt?: number }): ReactNode {
+export function OfflineBar({ data }: { data: unknown }): ReactNode {
   const { t } = useLocale();
   const { ago } = useDates();
+  const savedAt = useSavedAt(data);
   return (
     <Row role="status" aria-live="polite" wrap style={styles.bar}>
       <Icon name="cloud-offline-outline" size={16} color="orange" />
       <Text variant="label" color="orange">
         {t('common.offline.bar')}
       </Text>
-      {savedAt !== undefined && (
-        <Text color="orange">{t('common.offline.age', { ago: ago(savedAt) })}</Text>
-      )}
+      {savedAt && <Text color="orange">{t('common.offline.age', { ago: ago(+savedAt) })}</Text>}
     </Row>
   );
 }

@@ -6,7 +6,6 @@ export interface Query<Data = unknown> {
   error?: unknown;
   isFetching: boolean;
   isUninitialized: boolean;
-  fulfilledTimeStamp?: number;
   refetch(): unknown;
 }
 

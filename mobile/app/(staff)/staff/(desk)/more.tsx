@@ -1,0 +1,1 @@
+export { StaffMoreScreen as default } from '@/components/navigation/StaffMoreScreen';
