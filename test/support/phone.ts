@@ -1,16 +1,20 @@
+import { createRequire } from 'node:module';
 import type { Role } from '@halbeej/core/accounts/api';
 import type { Language } from '@halbeej/core/values/language';
 import { testLogins } from '@halbeej/dev-server/demo/logins';
 import { startSession } from '@halbeej/server/accounts/sessions';
 import { upsertUser } from '@halbeej/server/accounts/users';
 import type { Page } from '@playwright/test';
-import { KEY_PREFIX, savedVersions, TOKEN_KEY } from '../../mobile/store/savedKeys';
 import { checkScreen } from './checkScreen';
 import { apiClient } from './client';
 import type { JourneyServer } from './journey';
 
+// To Node, the app's workspace is CommonJS.
+const require = createRequire(import.meta.url);
+const { KEY_PREFIX, savedVersions, TOKEN_KEY } = require('../../mobile/store/savedKeys');
+
 /** A key and its value as redux-persist saves them. */
-function savedEntry(key: keyof typeof savedVersions, state: object) {
+function savedEntry(key: string, state: object) {
   const fields = Object.entries({ ...state, _persist: { version: savedVersions[key] } });
   const value = Object.fromEntries(fields.map(([name, field]) => [name, JSON.stringify(field)]));
   return { [KEY_PREFIX + key]: JSON.stringify(value) };
