@@ -1,5 +1,5 @@
-import { readFile } from 'node:fs/promises';
 import { buffer } from 'node:stream/consumers';
+import { openSync } from 'fontkit';
 import PDFDocument from 'pdfkit';
 import { serverFile } from '../../files';
 
@@ -27,10 +27,12 @@ const styles = {
   hint: { font: 'regular', size: 8.5, colour: ink.hint },
 };
 
-const fonts = {
-  regular: await readFile(serverFile('assets', 'fonts', 'Mukta-Regular.ttf')),
-  bold: await readFile(serverFile('assets', 'fonts', 'Mukta-Bold.ttf')),
-};
+/** Parsed once: that takes longer than drawing. pdfkit accepts a parsed font, though its types lag. */
+function parseFont(file: string): PDFKit.Mixins.PDFFontSource {
+  return openSync(serverFile('assets', 'fonts', file)) as unknown as Buffer;
+}
+
+const fonts = { regular: parseFont('Mukta-Regular.ttf'), bold: parseFont('Mukta-Bold.ttf') };
 
 /** A paragraph with no text takes no room. */
 export type Paragraph = [style: keyof typeof styles, text: string | null | undefined | false];
