@@ -1,3 +1,7 @@
-import type { Subject } from '../http/endpoint';
+import { historyRoutes } from '@halbeej/core/history/api';
+import { serve, type Subject } from '../http/endpoint';
+import { readHistory } from './reading';
 
-export const historySubject: Subject = { endpoints: [] };
+export const historySubject: Subject = {
+  endpoints: [serve(historyRoutes.list, ({ shop, query }) => readHistory(shop.db, query))],
+};

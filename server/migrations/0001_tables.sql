@@ -97,6 +97,12 @@ CREATE TABLE "products" (
 	CONSTRAINT "products_rating" CHECK ("products"."rating_sum" between "products"."rating_count" and 5 * "products"."rating_count")
 );
 --> statement-breakpoint
+CREATE TABLE "sales_tally" (
+	"day" date NOT NULL,
+	"orders" integer NOT NULL,
+	"sales_paise" bigint NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "cash_collections" (
 	"order_id" uuid PRIMARY KEY NOT NULL,
 	"courier_id" uuid,
@@ -416,6 +422,7 @@ CREATE INDEX "products_by_text" ON "products" USING gin ((coalesce(sku, '') || '
 CREATE INDEX "products_missing_hindi" ON "products" USING btree ("id") WHERE (products.active and coalesce(products.name ->> 'hi', '') = '');--> statement-breakpoint
 CREATE INDEX "products_no_gst" ON "products" USING btree ("id") WHERE (products.active and (products.gst_rate_pct is null or products.hsn is null));--> statement-breakpoint
 CREATE INDEX "products_inactive" ON "products" USING btree ("id") WHERE not active;--> statement-breakpoint
+CREATE INDEX "sales_tally_by_day" ON "sales_tally" USING btree ("day");--> statement-breakpoint
 CREATE INDEX "cash_collections_by_courier" ON "cash_collections" USING btree ("courier_id","collected_at");--> statement-breakpoint
 CREATE INDEX "cash_collections_by_receiver" ON "cash_collections" USING btree ("received_by_id");--> statement-breakpoint
 CREATE INDEX "cash_collections_in_hand" ON "cash_collections" USING btree ("courier_id") WHERE "cash_collections"."handed_in_at" is null;--> statement-breakpoint

@@ -29,3 +29,43 @@ CREATE TRIGGER reviews_edited_to AFTER UPDATE ON reviews REFERENCING NEW TABLE A
 --> statement-breakpoint
 CREATE TRIGGER reviews_removed AFTER DELETE ON reviews REFERENCING OLD TABLE AS changed
   EXECUTE FUNCTION count_reviews('-1');
+--> statement-breakpoint
+-- An order counts as a sale, on the Indian day that it was made, from `placed` unless cancelled.
+CREATE FUNCTION sale_of(status text, created_at timestamptz, net_paise bigint)
+RETURNS SETOF sales_tally LANGUAGE sql STABLE AS $$
+  SELECT (created_at AT TIME ZONE INTERVAL '+05:30')::date, 1, net_paise
+  WHERE status NOT IN ('pending_payment', 'payment_failed', 'cancelled')
+$$;
+--> statement-breakpoint
+CREATE FUNCTION tally_new_orders() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  INSERT INTO sales_tally
+  SELECT day, sum(orders), sum(sales_paise)
+  FROM added, sale_of(status, created_at, total_paise - refunded_paise)
+  GROUP BY day;
+  RETURN NULL;
+END $$;
+--> statement-breakpoint
+CREATE FUNCTION tally_changed_orders() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  INSERT INTO sales_tally
+  SELECT day, sum(orders), sum(sales_paise)
+  FROM (
+    SELECT day, orders, sales_paise
+    FROM added, sale_of(status, created_at, total_paise - refunded_paise)
+    UNION ALL
+    SELECT day, -orders, -sales_paise
+    FROM removed, sale_of(status, created_at, total_paise - refunded_paise)
+  ) AS differences
+  GROUP BY day
+  HAVING sum(orders) <> 0 OR sum(sales_paise) <> 0;
+  RETURN NULL;
+END $$;
+--> statement-breakpoint
+CREATE TRIGGER tally_new_orders AFTER INSERT ON orders
+REFERENCING NEW TABLE AS added
+FOR EACH STATEMENT EXECUTE FUNCTION tally_new_orders();
+--> statement-breakpoint
+CREATE TRIGGER tally_changed_orders AFTER UPDATE ON orders
+REFERENCING OLD TABLE AS removed NEW TABLE AS added
+FOR EACH STATEMENT EXECUTE FUNCTION tally_changed_orders();
