@@ -222,6 +222,8 @@ CREATE TABLE "shelf_prices" (
 	"sale_price_paise" bigint NOT NULL,
 	"offer_ends_at" timestamp (3) with time zone,
 	"deal_ends_at" timestamp (3) with time zone,
+	"rating" double precision NOT NULL,
+	"terms" "tsvector" NOT NULL,
 	CONSTRAINT "shelf_prices_pk" PRIMARY KEY("product_id","valid_until")
 );
 --> statement-breakpoint
@@ -361,6 +363,15 @@ CREATE TABLE "reviews" (
 	CONSTRAINT "reviews_length" CHECK (length("reviews"."text") <= 500)
 );
 --> statement-breakpoint
+CREATE TABLE "search_terms" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"term" text NOT NULL,
+	"counts" jsonb NOT NULL,
+	"keys" text[] NOT NULL,
+	"start_key" text,
+	"brand" text
+);
+--> statement-breakpoint
 CREATE TABLE "shop_settings" (
 	"id" boolean PRIMARY KEY DEFAULT true NOT NULL,
 	"details" jsonb NOT NULL,
@@ -437,8 +448,10 @@ CREATE INDEX "tax_documents_by_date" ON "tax_documents" USING btree ("issued_at"
 CREATE INDEX "notifications_by_user" ON "notifications" USING btree ("user_id","id");--> statement-breakpoint
 CREATE INDEX "offer_products_by_product" ON "offer_products" USING btree ("product_id");--> statement-breakpoint
 CREATE INDEX "offers_by_end" ON "offers" USING btree ("ends_at");--> statement-breakpoint
-CREATE INDEX "shelf_prices_by_price" ON "shelf_prices" USING btree ("sale_price_paise","product_id");--> statement-breakpoint
-CREATE INDEX "shelf_prices_by_category" ON "shelf_prices" USING btree ("category","sale_price_paise","product_id");--> statement-breakpoint
+CREATE INDEX "shelf_prices_by_price" ON "shelf_prices" USING btree ("category","sale_price_paise","product_id");--> statement-breakpoint
+CREATE INDEX "shelf_prices_by_rating" ON "shelf_prices" USING btree ("category","rating","product_id");--> statement-breakpoint
+CREATE INDEX "shelf_prices_by_age" ON "shelf_prices" USING btree ("category","product_id");--> statement-breakpoint
+CREATE INDEX "shelf_prices_by_term" ON "shelf_prices" USING gin ("terms") WITH (gin_pending_list_limit=64);--> statement-breakpoint
 CREATE INDEX "shelf_prices_deals" ON "shelf_prices" USING btree ("deal_ends_at","product_id") WHERE "shelf_prices"."deal_ends_at" is not null;--> statement-breakpoint
 CREATE INDEX "order_events_by_order" ON "order_events" USING btree ("order_id","position");--> statement-breakpoint
 CREATE INDEX "order_events_by_author" ON "order_events" USING btree ("author_id") WHERE "order_events"."author_id" is not null;--> statement-breakpoint
@@ -457,4 +470,7 @@ CREATE INDEX "refunds_owed" ON "refunds" USING btree ("id") WHERE "refunds"."stu
 CREATE INDEX "refunds_to_check" ON "refunds" USING btree ("next_check_at") WHERE "refunds"."next_check_at" is not null;--> statement-breakpoint
 CREATE INDEX "zone_prefixes_by_zone" ON "zone_prefixes" USING btree ("zone_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "reviews_one_each" ON "reviews" USING btree ("user_id","product_id");--> statement-breakpoint
-CREATE INDEX "reviews_by_product" ON "reviews" USING btree ("product_id","id");
+CREATE INDEX "reviews_by_product" ON "reviews" USING btree ("product_id","id");--> statement-breakpoint
+CREATE INDEX "search_terms_by_term" ON "search_terms" USING btree ("term" collate "C");--> statement-breakpoint
+CREATE INDEX "search_terms_by_start" ON "search_terms" USING btree ("start_key" collate "C");--> statement-breakpoint
+CREATE INDEX "search_terms_by_key" ON "search_terms" USING gin ("keys") WITH (fastupdate=false);

@@ -6,12 +6,15 @@ DECLARE
   review record;
   average double precision;
 BEGIN
+  PERFORM pg_advisory_xact_lock_shared(hashtext('halbeej.prices'));
   FOR review IN SELECT product_id, stars FROM changed ORDER BY product_id LOOP
     UPDATE products SET
       star_counts[review.stars] = star_counts[review.stars] + step,
       rating_sum = rating_sum + step * review.stars,
       rating_count = rating_count + step
     WHERE id = review.product_id RETURNING rating INTO average;
+    UPDATE shelf_prices SET rating = average
+    WHERE product_id = review.product_id AND rating <> average;
     UPDATE product_tags SET rating = average
     WHERE product_id = review.product_id AND rating <> average;
   END LOOP;

@@ -1,5 +1,6 @@
 import { lte, sql } from 'drizzle-orm';
 import type { Tx } from '../platform/database';
+import { indexProducts } from '../search/indexing';
 import type { Shop } from '../shop';
 import { shelfPrices } from './tables';
 
@@ -20,11 +21,13 @@ const BATCH = 5000;
 /** Lays out these products' shelf prices afresh: a period between each start and end of an offer. */
 export async function reprice(tx: Tx, productIds: string[], now: Date): Promise<void> {
   for (let done = 0; done < productIds.length; done += BATCH) {
-    const ids = sql`${sql.param(productIds.slice(done, done + BATCH))}::uuid[]`;
+    const batch = productIds.slice(done, done + BATCH);
+    const ids = sql`${sql.param(batch)}::uuid[]`;
+    const terms = await indexProducts(tx, batch);
     await tx.execute(sql`delete from shelf_prices where product_id = any(${ids})`);
     await tx.execute(sql`
       with shelved as (
-        select id, category, price_paise from products where active and id = any(${ids})
+        select id, category, price_paise, rating, terms from (${terms}) indexed join products using (id)
       ), automatic as (
         select id, shop_wide, discount_pct, is_deal_of_day, starts_at, ends_at
         from offers where coupon_code is null and ends_at > ${now}
@@ -44,8 +47,9 @@ export async function reprice(tx: Tx, productIds: string[], now: Date): Promise<
         from turns
       )
       insert into shelf_prices
-        (product_id, valid_from, valid_until, category, sale_price_paise, offer_ends_at, deal_ends_at)
-      select shelved.id, valid_from, valid_until, category,
+        (product_id, valid_from, valid_until, category, rating, terms,
+          sale_price_paise, offer_ends_at, deal_ends_at)
+      select shelved.id, valid_from, valid_until, category, rating, terms,
         price_paise - (price_paise * coalesce(max(discount_pct), 0) + 50) / 100,
         (array_agg(ends_at order by discount_pct desc, ends_at desc))[1],
         max(ends_at) filter (where is_deal_of_day)
@@ -53,7 +57,7 @@ export async function reprice(tx: Tx, productIds: string[], now: Date): Promise<
       join shelved on shelved.id = periods.product_id
       left join covering on covering.product_id = periods.product_id
         and starts_at < valid_until and ends_at >= valid_until
-      group by shelved.id, valid_from, valid_until, category, price_paise`);
+      group by shelved.id, valid_from, valid_until, category, price_paise, rating, terms`);
   }
 }
 

@@ -4,6 +4,7 @@ import { sql } from 'drizzle-orm';
 import {
   boolean,
   check,
+  doublePrecision,
   index,
   integer,
   jsonb,
@@ -14,6 +15,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import { products } from '../catalogue/tables';
 import { moment, paise, primaryId } from '../platform/columns';
+import { shortPendingList, termList } from '../search/tables';
 
 export const offers = pgTable(
   'offers',
@@ -76,11 +78,16 @@ export const shelfPrices = pgTable(
     salePricePaise: paise().notNull(),
     offerEndsAt: moment(),
     dealEndsAt: moment(),
+    /** The product's rating and search terms, so that a list is found in this one narrow table. */
+    rating: doublePrecision().notNull(),
+    terms: termList().notNull(),
   },
   (t) => [
     primaryKey({ name: 'shelf_prices_pk', columns: [t.productId, t.validUntil] }),
-    index('shelf_prices_by_price').on(t.salePricePaise, t.productId),
-    index('shelf_prices_by_category').on(t.category, t.salePricePaise, t.productId),
+    index('shelf_prices_by_price').on(t.category, t.salePricePaise, t.productId),
+    index('shelf_prices_by_rating').on(t.category, t.rating, t.productId),
+    index('shelf_prices_by_age').on(t.category, t.productId),
+    index('shelf_prices_by_term').using('gin', t.terms).with(shortPendingList),
     index('shelf_prices_deals')
       .on(t.dealEndsAt, t.productId)
       .where(sql`${t.dealEndsAt} is not null`),

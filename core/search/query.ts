@@ -1,0 +1,91 @@
+import { fillers } from './glossary';
+import { slipKeys, soundsSame, toWord, type Word } from './likeness';
+import { type Meaning, namesStarting, namesWith } from './meanings';
+import { isNumber, wordsOf } from './words';
+
+export interface QueryWord {
+  word: Word;
+  /** This word run together with its neighbours: "phool gobhi" may be फूलगोभी, "d a p" DAP. */
+  compounds: Word[];
+  /** The last word may be half typed. */
+  isOpen: boolean;
+}
+
+/** The words of a query that a product must match. */
+export function parseQuery(query: string): QueryWord[] {
+  const typed = wordsOf(query);
+  const compoundsAt = (at: number): Word[] =>
+    [-2, -1, 0]
+      .flatMap((back) => [2, 3].map((length) => [at + back, at + back + length] as const))
+      .filter(([start, end]) => start >= 0 && end > at && end <= typed.length)
+      .map(([start, end]) => typed.slice(start, end))
+      .filter((run) => !run.some(isNumber))
+      .filter((run) =>
+        run.length === 2
+          ? !run.some((text) => fillers.has(text))
+          : run.every((text) => text.length <= 2),
+      )
+      .map((run) => toWord(run.join('')));
+
+  const words = typed.map((text, at) => ({
+    word: toWord(text),
+    compounds: compoundsAt(at),
+    isOpen: at === typed.length - 1 && !isNumber(text),
+  }));
+  const telling = words.filter(({ word }) => !fillers.has(word.text));
+  return telling.length > 0 ? telling : words;
+}
+
+export function meaningsOf(word: Word): Meaning[] {
+  const names = namesWith(word.nearKeys).filter((name) => soundsSame(word, name.word));
+  return [...new Set(names.map((name) => name.meaning))];
+}
+
+export function guessKeys(word: Word): string[] {
+  return [...word.nearKeys, ...slipKeys(word)];
+}
+
+const SHORTEST_HALF = 3;
+
+/** The ways to read a word as two whose space was missed. */
+export function halvesOf({ text }: Word): [string, string][] {
+  if (isNumber(text)) return [];
+  return [...text]
+    .map((_, at): [string, string] => [text.slice(0, at), text.slice(at)])
+    .filter((halves) => halves.every((half) => half.length >= SHORTEST_HALF));
+}
+
+function keysOfMeanings(word: Word): string[] {
+  return meaningsOf(word).flatMap(({ phrases }) =>
+    phrases.flat().flatMap(({ base, soundKeys }) => [base, ...soundKeys]),
+  );
+}
+
+/** Which of the shop's words to fetch, so that a query is never compared with them all. */
+export interface Lookup {
+  keys: string[];
+  textStart: string | null;
+  soundStart: string | null;
+}
+
+export function lookupForMatches(query: QueryWord[]): Lookup {
+  const open = query.find(({ isOpen }) => isOpen)?.word;
+  const words = query.flatMap(({ word, compounds }) => [word, ...compounds]);
+  return {
+    keys: [
+      ...words.flatMap((word) => word.nearKeys),
+      ...[...words, ...(open ? namesStarting(open) : [])].flatMap(keysOfMeanings),
+    ],
+    textStart: open?.text ?? null,
+    soundStart: open?.startKey ?? null,
+  };
+}
+
+export function lookupForGuesses(unmatched: Word[]): Lookup {
+  const keys = unmatched.flatMap((word) => {
+    const own = guessKeys(word);
+    const names = new Set(namesWith(own).map((name) => name.word));
+    return [...own, ...[...names].flatMap(keysOfMeanings), ...halvesOf(word).flat()];
+  });
+  return { keys, textStart: null, soundStart: null };
+}

@@ -1,0 +1,131 @@
+import { guessCost, matchCost, soundsLikeStart, soundsSame, type Word } from './likeness';
+import { namesStarting, namesWith } from './meanings';
+import { guessKeys, halvesOf, meaningsOf, type QueryWord } from './query';
+
+/** One way in which a product can answer a typed word. */
+export interface Reading {
+  /** The product must have them all. */
+  terms: string[];
+  /** Any term that starts so will do. */
+  isStart?: boolean;
+  /** Lower is closer to what was typed. */
+  cost: number;
+}
+
+export const costs = { meaning: 1, textStart: 12, soundStart: 13, inCategory: 30, suitsCrop: 30 };
+
+/** A match is dropped when another in its script is closer by more than this. */
+const MATCH_SPREAD = 3;
+const GUESS_SPREAD = 2;
+const MAX_GUESSES = 3;
+
+interface Scored {
+  word: Word;
+  cost: number;
+}
+
+function closest(words: Word[], costOf: (word: Word) => number | null, spread: number): Scored[] {
+  const scored = words
+    .flatMap((word) => {
+      const cost = costOf(word);
+      return cost === null ? [] : [{ word, cost }];
+    })
+    .sort((a, b) => a.cost - b.cost || (a.word.text < b.word.text ? -1 : 1));
+  return scored.filter(({ cost }) => cost <= scored[0]!.cost + spread);
+}
+
+function bySound(typed: Word, shopWords: Word[]): Reading[] {
+  const near = shopWords.filter(({ nearKeys }) => nearKeys.some((k) => typed.nearKeys.includes(k)));
+  const ownScript = near.filter((word) => word.isDevanagari === typed.isDevanagari);
+  const otherScript = near.filter((word) => word.isDevanagari !== typed.isDevanagari);
+  const across = closest(otherScript, (word) => matchCost(typed, word), MATCH_SPREAD);
+  // "tracter" is ट्रैक्टर by sound, and so also the "tractor" of a product without Hindi text.
+  const bridged = (word: Word): number | null =>
+    guessCost(typed, word) === null || ownScript.some((own) => own.base === typed.base)
+      ? null
+      : (across.find((match) => matchCost(match.word, word) !== null)?.cost ?? null);
+  const within = closest(ownScript, (word) => matchCost(typed, word) ?? bridged(word), Infinity);
+  return [...within, ...across].map(({ word, cost }) => ({ terms: [word.text], cost }));
+}
+
+function byMeaning(typed: Word, shopWords: Word[]): Reading[] {
+  const spellings = (wanted: Word): string[] =>
+    shopWords.filter((word) => soundsSame(wanted, word)).map(({ text }) => text);
+  return meaningsOf(typed)
+    .flatMap(({ phrases }) => phrases)
+    .flatMap((phrase) =>
+      phrase.reduce<string[][]>(
+        (starts, word) => spellings(word).flatMap((text) => starts.map((s) => [...s, text])),
+        [[]],
+      ),
+    )
+    .map((terms) => ({ terms, cost: costs.meaning }));
+}
+
+function asWhole(typed: Word, shopWords: Word[]): Reading[] {
+  return [...bySound(typed, shopWords), ...byMeaning(typed, shopWords)];
+}
+
+function asCompound(compound: Word, shopWords: Word[]): Reading[] {
+  const same = shopWords.filter((word) => soundsSame(compound, word));
+  return [...bySound(compound, same), ...byMeaning(compound, shopWords)];
+}
+
+function asStart(typed: Word, shopWords: Word[]): Reading[] {
+  const isSpelt = ({ text }: Word): boolean => text.startsWith(typed.text);
+  const bySpelling = shopWords.some((word) => isSpelt(word) && word.base !== typed.base)
+    ? [{ terms: [typed.text], isStart: true, cost: costs.textStart }]
+    : [];
+  const others = [
+    ...shopWords
+      .filter((word) => !isSpelt(word) && soundsLikeStart(typed, word))
+      .map(({ text }) => [text]),
+    ...namesStarting(typed).flatMap((name) => byMeaning(name, shopWords).map(({ terms }) => terms)),
+  ];
+  return [...bySpelling, ...others.map((terms) => ({ terms, cost: costs.soundStart }))];
+}
+
+/** The readings that need no guess: by spelling, sound or meaning, whole or half typed. */
+export function readingsOf({ word, compounds, isOpen }: QueryWord, shopWords: Word[]): Reading[] {
+  const whole = [
+    ...asWhole(word, shopWords),
+    ...compounds.flatMap((compound) => asCompound(compound, shopWords)),
+  ];
+  // Whoever types "dhan" wants paddy, not the start of dhaniya.
+  const isFinished = !isOpen || (whole.length > 0 && meaningsOf(word).some(({ crop }) => crop));
+  if (isFinished) return whole;
+  const starts = asStart(word, shopWords);
+  const isShopWord = whole.some(({ cost }) => cost === 0);
+  return [...whole, ...(isShopWord ? starts.filter(({ isStart }) => isStart) : starts)];
+}
+
+export interface Guess {
+  used: string;
+  readings: Reading[];
+}
+
+/** What may have been meant by a word that matched nothing. */
+export function guessesAt(typed: Word, shopWords: Word[]): Guess[] {
+  const names = namesWith(guessKeys(typed)).map(({ word }) => word);
+  const candidates = [...new Set([...shopWords, ...names])];
+  const costIfSold = (word: Word): number | null => {
+    const cost = guessCost(typed, word);
+    return cost !== null && asWhole(word, shopWords).length > 0 ? cost : null;
+  };
+  const likeliest = closest(candidates, costIfSold, GUESS_SPREAD);
+  const guesses = likeliest
+    .filter(
+      ({ word }, at) => !likeliest.slice(0, at).some((it) => matchCost(it.word, word) !== null),
+    )
+    .slice(0, MAX_GUESSES)
+    .map(({ word, cost }) => ({
+      used: word.text,
+      readings: asWhole(word, shopWords).map((it) => ({ ...it, cost: cost + it.cost })),
+    }));
+  if (guesses.length > 0) return guesses;
+
+  return halvesOf(typed)
+    .filter((halves) => halves.every((half) => shopWords.some(({ text }) => text === half)))
+    .slice(0, 1)
+    .map((terms) => ({ used: terms.join(' '), readings: [{ terms, cost: 0 }] }));
+}

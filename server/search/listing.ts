@@ -1,0 +1,45 @@
+import { MAX_PAISE } from '@halbeej/core/api/fields';
+import type { Page } from '@halbeej/core/api/paging';
+import type { ParsedRequestOf } from '@halbeej/core/api/route';
+import type { Correction, searchRoutes } from '@halbeej/core/search/api';
+import { orderOf, sortValue } from '@halbeej/core/search/order';
+import { MAX, NIL } from 'uuid';
+import type { CardRow } from '../catalogue/cards';
+import { toPage } from '../platform/paging';
+import type { Shop } from '../shop';
+import { readCursor, writeCursor } from './cursor';
+import { planSearch } from './plan';
+import { readShelf } from './shelfQuery';
+
+export async function listProducts(
+  shop: Shop,
+  search: ParsedRequestOf<typeof searchRoutes.products>['query'],
+): Promise<Page<CardRow> & { corrections?: Correction[] }> {
+  const { minPricePaise: minPrice = 0, maxPricePaise: maxPrice = MAX_PAISE } = search;
+  const { minRating = 0, limit } = search;
+  const { by, descending } = orderOf(search);
+  const hasOtherRange =
+    (by !== 'price' && (minPrice > 0 || maxPrice < MAX_PAISE)) ||
+    (by !== 'rating' && minRating > 0);
+  const top = { value: by === 'price' ? maxPrice : 5, id: MAX };
+  const start = descending ? top : { value: minPrice, id: NIL };
+  const position = search.cursor ? readCursor(search.cursor) : { tier: 0, ...start };
+
+  const { tiers, corrections } = await planSearch(shop.pool, search);
+  const filters = { now: shop.now(), minPrice, maxPrice, minRating };
+  const found: (CardRow & { tier: number })[] = [];
+  for (const [tier, where] of tiers.entries()) {
+    if (found.length > limit) break;
+    if (tier < position.tier || where.crowded.length + where.sparse.length === 0) continue;
+    const { value: afterValue, id: afterId } = tier === position.tier ? position : start;
+    const cards = await readShelf(
+      shop.db,
+      { by, descending, hasOtherRange, hasTerms: where.terms !== '' },
+      { ...where, ...filters, afterValue, afterId, rows: limit + 1 - found.length },
+    );
+    found.push(...cards.map((card) => Object.assign(card, { tier })));
+  }
+
+  const page = toPage(found, limit, (last) => writeCursor({ ...last, value: sortValue(last, by) }));
+  return corrections.length > 0 && found.length > 0 ? { ...page, corrections } : page;
+}
