@@ -33,6 +33,8 @@ export type OpenStatus = (typeof openStatuses)[number];
 /** The path of an order that goes well. An order anywhere on it counts as a sale. */
 export const fulfilmentSteps = [...openStatuses, 'delivered'] as const;
 
+export const onTheRoad: readonly OrderStatus[] = ['shipped', 'out_for_delivery'];
+
 export function isOpen(status: OrderStatus): status is OpenStatus {
   return openStatuses.some((open) => open === status);
 }

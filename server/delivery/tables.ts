@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import { check, index, pgTable, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';
 import { orders } from '../orders/tables';
-import { moment, paise } from '../platform/columns';
+import { moment, paise, primaryId } from '../platform/columns';
 
 /** Cash that a courier took at the door, until and after they hand it in. */
 export const cashCollections = pgTable(
@@ -26,3 +26,13 @@ export const cashCollections = pgTable(
       .where(sql`${t.handedInAt} is null`),
   ],
 );
+
+/** A delivery code's SMS, until the gateway has taken or refused it. */
+export const unsentCodes = pgTable('unsent_codes', {
+  ...primaryId,
+  orderId: uuid()
+    .notNull()
+    .references(() => orders.id),
+  nextCheckAt: moment(),
+  createdAt: moment().notNull(),
+});

@@ -1,5 +1,6 @@
 import type { AddressSnapshot } from '@halbeej/core/addresses/api';
 import { paymentMethods } from '@halbeej/core/orders/api';
+import { ORDER_NUMBER_PREFIX } from '@halbeej/core/orders/number';
 import { openStatuses, orderStatuses } from '@halbeej/core/orders/status';
 import type { Bilingual } from '@halbeej/core/values/language';
 import { sql } from 'drizzle-orm';
@@ -35,7 +36,7 @@ export const orders = pgTable(
     number: text()
       .notNull()
       .unique()
-      .default(sql`'HB' || nextval('order_numbers')`),
+      .default(sql`'${sql.raw(ORDER_NUMBER_PREFIX)}' || nextval('order_numbers')`),
     status: text({ enum: orderStatuses }).notNull(),
     paymentMethod: text({ enum: paymentMethods }).notNull(),
     paymentId: uuid().references(() => payments.id),

@@ -33,6 +33,7 @@ export const payments = pgTable(
     check('payments_purpose', isOneOf(t.purpose, paymentPurposes)),
     check('payments_status', isOneOf(t.status, paymentStatuses)),
     check('payments_amount', sql`${t.amountPaise} > 0`),
+    check('payments_sheet', sql`(${t.reference} is null) = (${t.sheet} is null)`),
     check(
       'payments_charge',
       sql`(${isOneOf(t.status, ['paid', 'late'])}) = (${t.chargeId} is not null)`,

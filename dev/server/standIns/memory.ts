@@ -8,7 +8,12 @@ export interface Memory {
 
 /** A memory that survives a restart, in a schema of its own beside the shop's data. */
 export async function databaseMemory(databaseUrl: string): Promise<Memory> {
-  const pool = new pg.Pool({ connectionString: databaseUrl, max: 1, allowExitOnIdle: true });
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: 1,
+    idleTimeoutMillis: 500,
+    allowExitOnIdle: true,
+  });
   // A connection that drops while idle is replaced at the next query.
   pool.on('error', () => undefined);
   await pool.query(`
