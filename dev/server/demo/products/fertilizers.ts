@@ -1,19 +1,5 @@
-import type { Quantity } from '@halbeej/core/catalogue/productInput';
-import type { Crop, Soil } from '@halbeej/core/values/farming';
-import { grams, type Item, kg, type Listed, ml, type Text } from './item';
-
-const uses = {
-  basal: 'Drill in at sowing | बुवाई के समय डालें',
-  top: 'Spread on the standing crop | खड़ी फसल में छिटकें',
-  spray: 'Spray, or give by drip | छिड़कें या ड्रिप से दें',
-  soil: 'Mix in when ploughing | जुताई के समय मिलाएँ',
-  seed: 'Coat the seed before sowing | बुवाई से पहले बीज पर लगाएँ',
-};
-
-interface Fertilizer extends Listed {
-  label: [contents: Text, use: keyof typeof uses, hsn: string, perAcre?: Quantity];
-  suits: [Crop[], Soil[]];
-}
+import { type Fertilizer, fertilizerItem } from './fertilizerItem';
+import { grams, kg, ml } from './item';
 
 const listed: Fertilizer[] = [
   {
@@ -310,18 +296,4 @@ const listed: Fertilizer[] = [
   },
 ];
 
-export const fertilizers = listed.map(
-  ({ label: [contents, use, hsn, dose], suits: [crops, soils], ...rest }): Item => ({
-    ...rest,
-    category: 'fertilizers',
-    crops,
-    soils,
-    dose,
-    tax: [hsn, 5],
-    specs: [
-      ['Contains | पोषक तत्व', contents],
-      ['How to use | कैसे डालें', uses[use]],
-      ['Storage | कहाँ रखें', 'In a cool, dry place | ठंडी, सूखी जगह पर'],
-    ],
-  }),
-);
+export const fertilizers = listed.map(fertilizerItem);
