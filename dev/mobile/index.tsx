@@ -3,5 +3,9 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { createApp } from '@/createApp';
 import { apiUrl } from './apiUrl';
+import { createPaymentsStandIn } from './standIns/payments';
 
-registerRootComponent(createApp({ apiUrl, clock: { now: () => new Date() } }));
+const payments = createPaymentsStandIn(apiUrl);
+const services = { apiUrl, payments: payments.gateway, clock: { now: () => new Date() } };
+
+registerRootComponent(createApp(services, payments.sheet));

@@ -1,10 +1,16 @@
 import type { ReactNode } from 'react';
 import { useAskForName } from '@/components/auth/useAskForName';
+import { useCartUpkeep } from '@/components/cart/useCartUpkeep';
+import { useLostOrderWatch } from '@/components/checkout/useLostOrderWatch';
+import { useOpenPaymentWatch } from '@/components/payments/useOrderPayment';
 import { useAccountSync } from '@/hooks/useAccountSync';
 
 /** What runs for as long as the app is open, whichever screen shows. */
 export function Background(): ReactNode {
   useAccountSync();
   useAskForName();
+  useCartUpkeep();
+  useLostOrderWatch();
+  useOpenPaymentWatch();
   return null;
 }

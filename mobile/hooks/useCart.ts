@@ -1,10 +1,9 @@
 import type { PricedCart } from '@halbeej/core/cart/api';
 import { qtyIn } from '@halbeej/core/cart/edits';
-import { useFocusEffect } from 'expo-router';
-import { useCallback } from 'react';
 import type { Query } from '@/components/ui/query';
 import { selectCart, selectUnsaved } from '@/store/cart/draft';
 import { useCartQuery } from '@/store/endpoints/cart';
+import { useFreshOnFocus } from './useFreshOnFocus';
 import { useAppSelector } from './useStore';
 
 interface CartQuery extends Query<PricedCart> {
@@ -14,11 +13,9 @@ interface CartQuery extends Query<PricedCart> {
 
 /** The cart for a signed-in screen. Prices and stock are read afresh each time it is opened. */
 export function useCart(): CartQuery {
-  const query = useCartQuery();
+  const query = useFreshOnFocus(useCartQuery());
   const currentData = useAppSelector(selectCart);
   const isSaving = useAppSelector((state) => selectUnsaved(state).length > 0);
-  const { refetch } = query;
-  useFocusEffect(useCallback(() => void refetch(), [refetch]));
   return { ...query, currentData, isSaving };
 }
 

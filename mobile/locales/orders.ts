@@ -22,7 +22,6 @@ export const orders = strings({
     discount: 'Discount',
     discountWith: 'Discount, with {{code}}',
     delivery: 'Delivery',
-    total: 'Total',
     saved: 'You save {{amount}} on the MRP',
     status: {
       pending_payment: 'Payment pending',
@@ -92,7 +91,6 @@ export const orders = strings({
     discount: 'छूट',
     discountWith: 'छूट, {{code}} के साथ',
     delivery: 'डिलीवरी',
-    total: 'कुल',
     saved: 'MRP से {{amount}} की बचत',
     status: {
       pending_payment: 'पेमेंट बाकी',

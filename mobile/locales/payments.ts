@@ -24,6 +24,7 @@ export const payments = strings({
     checking: 'Checking your payment',
     checkingHint:
       'Do not pay again. If money has left your account, this order will be placed or all of it will come back.',
+    stillChecking: 'We are still checking your last payment. Look at it before you order again.',
     see: 'See payment',
     notPaid: 'I did not pay',
     failure: {
@@ -71,6 +72,7 @@ export const payments = strings({
     payingHint: 'आपका सामान 15 मिनट तक आपके लिए रखा है।',
     checking: 'आपका पेमेंट जाँच रहे हैं',
     checkingHint: 'दोबारा पेमेंट न करें। पैसे कटे हैं तो यह ऑर्डर लगेगा या पूरे पैसे वापस आएँगे।',
+    stillChecking: 'आपके पिछले पेमेंट की जाँच चल रही है। दोबारा ऑर्डर करने से पहले उसे देख लें।',
     see: 'पेमेंट देखें',
     notPaid: 'मैंने पेमेंट नहीं किया',
     failure: {

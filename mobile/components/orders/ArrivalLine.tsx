@@ -1,0 +1,29 @@
+import type { Order } from '@halbeej/core/orders/api';
+import { isOpen } from '@halbeej/core/orders/status';
+import { istDate } from '@halbeej/core/values/time';
+import type { ReactNode } from 'react';
+import { IconLine } from '@/components/ui/IconLine';
+import { useDates } from '@/hooks/useDates';
+import { useLocale } from '@/hooks/useLocale';
+import { useNow } from '@/hooks/useNow';
+
+/** When an order is expected, or when it came. Nothing for one that is not coming. */
+export function ArrivalLine({ order: { status, etaDate, events } }: { order: Order }): ReactNode {
+  const { t } = useLocale();
+  const dates = useDates();
+  const isLate = etaDate < istDate(useNow());
+  const handover = events.find((event) => event.status === 'delivered');
+
+  if (handover) {
+    const text = t('orders.deliveredOn', { date: dates.weekday(handover.at) });
+    return <IconLine icon="checkmark-circle-outline" text={text} />;
+  }
+  if (!isOpen(status)) return null;
+  return (
+    <IconLine
+      icon="calendar-outline"
+      color={isLate ? 'orange' : 'green'}
+      text={t(isLate ? 'orders.late' : 'orders.expected', { date: dates.weekday(etaDate) })}
+    />
+  );
+}

@@ -1,0 +1,70 @@
+import type { Order } from '@halbeej/core/orders/api';
+import { SECOND } from '@halbeej/core/values/time';
+import { useIsFocused } from '@react-navigation/native';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { AddressText } from '@/components/addresses/AddressText';
+import { InvoiceLinks } from '@/components/invoices/InvoiceLinks';
+import { Card } from '@/components/ui/Card';
+import { QueryState } from '@/components/ui/QueryState';
+import { Screen } from '@/components/ui/Screen';
+import { useFreshOnFocus } from '@/hooks/useFreshOnFocus';
+import { useLocale } from '@/hooks/useLocale';
+import { useOrderQuery } from '@/store/endpoints/orders';
+import { ArrivalLine } from './ArrivalLine';
+import { CancelOrder } from './CancelOrder';
+import { Handover } from './Handover';
+import { OrderHeading } from './OrderHeading';
+import { OrderLines } from './OrderLines';
+import { OrderPayment } from './OrderPayment';
+import { OrderSection } from './OrderSection';
+import { OrderSummary } from './OrderSummary';
+import { OrderTimeline } from './OrderTimeline';
+
+const REFRESH_EVERY = 10 * SECOND;
+
+export function OrderScreen({ id }: { id: string }): ReactNode {
+  const { t } = useLocale();
+  const pollingInterval = useIsFocused() ? REFRESH_EVERY : 0;
+  const query = useFreshOnFocus(
+    useOrderQuery({ params: { id } }, { pollingInterval, skipPollingIfUnfocused: true }),
+  );
+  return (
+    <Screen title={t('orders.detailTitle')} query={query}>
+      <QueryState query={query}>{(order) => <Details order={order} />}</QueryState>
+    </Screen>
+  );
+}
+
+function Details({ order }: { order: Order }): ReactNode {
+  const { t } = useLocale();
+  return (
+    <>
+      <Card>
+        <OrderHeading order={order} />
+        <ArrivalLine order={order} />
+      </Card>
+      <Handover order={order} />
+      <OrderSection title={t('orders.progress')}>
+        <OrderTimeline events={order.events} />
+      </OrderSection>
+      <OrderSection title={t('orders.items')}>
+        <OrderLines
+          items={order.items}
+          onOpen={({ productId }) => router.push(`/product/${productId}`)}
+        />
+      </OrderSection>
+      <OrderSection title={t('orders.payment')}>
+        <OrderPayment order={order} />
+        <OrderSummary totals={order} />
+        <InvoiceLinks order={order} />
+      </OrderSection>
+      <OrderSection title={t('orders.address')}>
+        <Card>
+          <AddressText address={order.addressSnapshot} />
+        </Card>
+      </OrderSection>
+      <CancelOrder order={order} />
+    </>
+  );
+}

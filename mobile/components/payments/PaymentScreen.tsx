@@ -1,0 +1,82 @@
+import type { Order } from '@halbeej/core/orders/api';
+import { formatRupees } from '@halbeej/core/values/money';
+import { Redirect } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { ProblemNotice } from '@/components/ui/Notice';
+import { QueryState } from '@/components/ui/QueryState';
+import { Screen } from '@/components/ui/Screen';
+import { Spinner } from '@/components/ui/Spinner';
+import { Text } from '@/components/ui/Text';
+import { space } from '@/constants/theme';
+import { useLocale } from '@/hooks/useLocale';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectCheckout } from '@/store/checkout';
+import { useOrderQuery } from '@/store/endpoints/orders';
+import { useReportPaymentMutation } from '@/store/endpoints/payments';
+import { usePaymentVerdict } from './useOnlinePayment';
+
+export function PaymentScreen({ orderId }: { orderId: string }): ReactNode {
+  const { t } = useLocale();
+  const query = useOrderQuery({ params: { id: orderId } });
+  const isPaying = useAppSelector((state) => selectCheckout(state).step === 'paying');
+  const status = query.currentData?.status;
+  const isOpen = status === 'pending_payment';
+  usePaymentVerdict(isOpen && !isPaying ? orderId : undefined);
+
+  if (status && !isOpen && !isPaying) {
+    return <Redirect href={status === 'payment_failed' ? '/checkout' : `/orders/${orderId}`} />;
+  }
+  return (
+    <Screen title={t('payments.title')} query={query}>
+      <QueryState query={query}>
+        {(order) => <Waiting order={order} isPaying={isPaying} />}
+      </QueryState>
+    </Screen>
+  );
+}
+
+function Waiting({ order, isPaying }: { order: Order; isPaying: boolean }): ReactNode {
+  const { t } = useLocale();
+  const { choice } = useAppSelector(selectCheckout);
+  const [report, { isLoading, error }] = useReportPaymentMutation();
+  const method = t(`payments.methods.${isPaying && choice ? choice : 'online'}`);
+
+  return (
+    <>
+      <View style={styles.amount}>
+        <Text variant="amount" color="green">
+          {formatRupees(order.totalPaise)}
+        </Text>
+        <Text color="muted" align="center">
+          {`${method} · ${t('orders.number', { number: order.number })}`}
+        </Text>
+      </View>
+      <View aria-live="polite" style={styles.progress}>
+        <Spinner size="large" />
+        <Text role="heading" variant="heading" align="center">
+          {t(isPaying ? 'payments.paying' : 'payments.checking')}
+        </Text>
+        <Text color="muted" align="center">
+          {t(isPaying ? 'payments.payingHint' : 'payments.checkingHint')}
+        </Text>
+      </View>
+      <ProblemNotice error={error} />
+      {!isPaying && (
+        <Button
+          needsNetwork
+          variant="secondary"
+          label={t('payments.notPaid')}
+          loading={isLoading}
+          onPress={() => report({ params: { id: order.id }, body: { outcome: 'cancelled' } })}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  amount: { alignItems: 'center', paddingTop: space.xxl },
+  progress: { flexGrow: 1, justifyContent: 'center', gap: space.sm, padding: space.xl },
+});
