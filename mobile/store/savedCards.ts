@@ -3,10 +3,12 @@ import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import type { AppState } from '.';
 import { allSaved } from './shelves';
 
+const cardFields = Object.keys(ProductCard.shape);
+
 function findCards(value: unknown): ProductCard[] {
   if (typeof value !== 'object' || value === null) return [];
-  const card = 'salePricePaise' in value && ProductCard.safeParse(value).data;
-  return card ? [card] : Object.values(value).flatMap(findCards);
+  const isCard = cardFields.every((field) => field in value);
+  return isCard ? [value as ProductCard] : Object.values(value).flatMap(findCards);
 }
 
 const cardsIn = weakMapMemoize(findCards);
