@@ -7,10 +7,6 @@ export function TabNavigator({ tabs }: { tabs: Tab[] }): ReactNode {
     <Tabs
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar {...props} tabs={tabs} />}
-    >
-      {tabs.map(({ name, label }) => (
-        <Tabs.Screen key={name} name={name} options={{ title: label }} />
-      ))}
-    </Tabs>
+    />
   );
 }
