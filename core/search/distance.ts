@@ -45,12 +45,12 @@ const spareInDevanagari: Record<string, number> = {
   '@': 0, H: 2, N: 3, y: 3, a: 4, h: 5, i: 5, e: 6, u: 6, o: 7, v: 7,
 };
 
-const vowel = /[aeiouEOYW@]/;
+const openingConsonants = /^[^aeiouEOYW@]+/;
 
 /** How far a Roman spelling's sound is from a Devanagari word's: a weighted edit distance. */
 export function soundDistance(roman: string, devanagari: string): number {
-  // The first vowel tells the most: मटर, मोटर and मीटर differ in nothing else.
-  const firstVowel = devanagari.search(vowel);
+  // The vowel after the opening consonant tells the most: मटर, मोटर and मीटर differ in nothing else.
+  const firstVowel = openingConsonants.exec(devanagari)?.[0].length;
   const dropped = [...devanagari].map((sound) => spareInDevanagari[sound] ?? SLIP);
   let twoAbove: number[] = [];
   let above = [0];
@@ -80,7 +80,7 @@ export function soundDistance(roman: string, devanagari: string): number {
 }
 
 /** What is left of two words once their common start and end are taken away. */
-export function difference(one: string, other: string): [string, string] {
+function difference(one: string, other: string): [string, string] {
   const shorter = Math.min(one.length, other.length);
   let start = 0;
   while (start < shorter && one[start] === other[start]) start++;
@@ -89,8 +89,18 @@ export function difference(one: string, other: string): [string, string] {
   return [one.slice(start, one.length - end), other.slice(start, other.length - end)];
 }
 
+const keyboardRows = 'qwertyuiop asdfghjkl zxcvbnm';
+const SHORT_WORD = 4;
+
 /** Whether one letter was added, left out, changed, or swapped with the next. */
 export function isOneSlip(typed: string, meant: string): boolean {
+  if (Math.abs(typed.length - meant.length) > 1) return false;
   const [was, is] = difference(typed, meant);
-  return (was.length <= 1 && is.length <= 1) || (was.length === 2 && is === was[1]! + was[0]!);
+  if (was.length > 1 || is.length > 1) return was.length === 2 && is === was[1]! + was[0]!;
+  if (typed.length > SHORT_WORD || was === '') return true;
+  // In a short word the wrong letter must be an easy one to hit: ures is urea, beer is not beej.
+  const isEasyFor = (letter: string): boolean =>
+    /^[aeiou]+$/.test(was + letter) ||
+    [was + letter, letter + was].some((pair) => keyboardRows.includes(pair));
+  return !/[a-z]/.test(was) || [...(is || meant)].some(isEasyFor);
 }

@@ -19,3 +19,17 @@ export function asSingular(word: string): string {
     .replace(/^(.{2,})इय[ाो]ं$/, '$1ई')
     .replace(/^(.{3,})[ोेएओ]ं$/, '$1');
 }
+
+const chemicalKinds = [
+  /(?:pho[sz]ph|fo[sz]f|sul(?:ph|f)|nitr|chlor)ate$|(?:स्फ|ल्फ|ट्र|लोर)ेट$/,
+  /(?:pho[sz]ph|fo[sz]f|sul(?:ph|f)|nitr|chlor)ite$|(?:स्फ|ल्फ|ट्र|लोर)ा[इई]ट$/,
+  /(?:pho[sz]ph|fo[sz]f|sul(?:ph|f)|nitr|chlor)ide$|(?:स्फ|ल्फ|ट्र|लोर)ा[इई]ड$/,
+  /^(?:ethyl|[इए]था[इई]ल)$/,
+  /^(?:methyl|म[िे]था[इई]ल)$/,
+];
+
+/** Some chemicals are a letter apart: zinc phosphate feeds a crop and zinc phosphide kills rats. */
+export function chemicalKind(word: string): number | null {
+  const kind = chemicalKinds.findIndex((pattern) => pattern.test(word));
+  return kind < 0 ? null : kind;
+}

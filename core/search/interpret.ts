@@ -1,10 +1,11 @@
 import { Category, categoryLabels } from '../catalogue/categories';
 import type { Correction } from './api';
-import { toWord, type Word } from './likeness';
-import { meaningsOf, type QueryWord } from './query';
+import { meaningsOf } from './meanings';
+import type { QueryWord } from './query';
 import { costs, guessesAt, type Reading, readingsOf } from './readings';
 import { isTag, tag } from './terms';
-import { wordsOf } from './words';
+import { wordsOf } from './split';
+import { toWord, type Word } from './word';
 
 /** A product matches when, for every typed word, it answers one of that word's readings. */
 export type Condition = Reading[][];

@@ -1,9 +1,10 @@
 import type { Crop } from '../values/farming';
 import { glossary } from './glossary';
-import { slipKeys, soundsLikeStart, toWord, type Word } from './likeness';
-import { wordsOf } from './words';
+import { soundsLikeStart, soundsSame } from './likeness';
+import { wordsOf } from './split';
+import { oncePerWord, slipKeys, toWord, type Word } from './word';
 
-export interface Meaning {
+interface Meaning {
   /** Each way to say it, as the words that a product must all have. */
   phrases: Word[][];
   crop?: Crop;
@@ -50,9 +51,22 @@ export function namesWith(keys: string[]): Name[] {
 }
 
 /** The glossary's names that a half-typed word may become, so that "tamat" finds "Tomato". */
-export function namesStarting(typed: Word): Word[] {
+export const namesStarting = oncePerWord((typed): Word[] => {
   if (typed.startKey === null) return [];
   return index().names.filter(
     (name) => name.text.startsWith(typed.text) || soundsLikeStart(typed, name),
   );
+});
+
+export const meaningsOf = oncePerWord((word): Meaning[] => {
+  const names = namesWith(word.nearKeys).filter((name) => isSpellingOf(name.word, word));
+  return [...new Set(names.map((name) => name.meaning))];
+});
+
+const SHORT_NAME = 5;
+
+/** A short English name must be spelt right, since "rise" is not rice. */
+export function isSpellingOf(name: Word, word: Word): boolean {
+  const isStrict = !name.isDevanagari && !word.isDevanagari && name.text.length <= SHORT_NAME;
+  return isStrict ? name.base === word.base : soundsSame(name, word);
 }

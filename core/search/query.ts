@@ -1,7 +1,7 @@
 import { fillers } from './glossary';
-import { slipKeys, soundsSame, toWord, type Word } from './likeness';
-import { type Meaning, namesStarting, namesWith } from './meanings';
-import { isNumber, wordsOf } from './words';
+import { meaningsOf, namesStarting, namesWith } from './meanings';
+import { isNumber, wordsOf } from './split';
+import { oncePerWord, slipKeys, toWord, type Word } from './word';
 
 export interface QueryWord {
   word: Word;
@@ -36,14 +36,7 @@ export function parseQuery(query: string): QueryWord[] {
   return telling.length > 0 ? telling : words;
 }
 
-export function meaningsOf(word: Word): Meaning[] {
-  const names = namesWith(word.nearKeys).filter((name) => soundsSame(word, name.word));
-  return [...new Set(names.map((name) => name.meaning))];
-}
-
-export function guessKeys(word: Word): string[] {
-  return [...word.nearKeys, ...slipKeys(word)];
-}
+export const guessKeys = oncePerWord((word) => [...word.nearKeys, ...slipKeys(word)]);
 
 const SHORTEST_HALF = 3;
 
@@ -55,11 +48,11 @@ export function halvesOf({ text }: Word): [string, string][] {
     .filter((halves) => halves.every((half) => half.length >= SHORTEST_HALF));
 }
 
-function keysOfMeanings(word: Word): string[] {
-  return meaningsOf(word).flatMap(({ phrases }) =>
+const keysOfMeanings = oncePerWord((word) =>
+  meaningsOf(word).flatMap(({ phrases }) =>
     phrases.flat().flatMap(({ base, soundKeys }) => [base, ...soundKeys]),
-  );
-}
+  ),
+);
 
 /** Which of the shop's words to fetch, so that a query is never compared with them all. */
 export interface Lookup {

@@ -1,6 +1,7 @@
-import { guessCost, matchCost, soundsLikeStart, soundsSame, type Word } from './likeness';
-import { namesStarting, namesWith } from './meanings';
-import { guessKeys, halvesOf, meaningsOf, type QueryWord } from './query';
+import { guessCost, matchCost, soundsLikeStart, soundsSame } from './likeness';
+import { isSpellingOf, meaningsOf, namesStarting, namesWith } from './meanings';
+import { guessKeys, halvesOf, type QueryWord } from './query';
+import type { Word } from './word';
 
 /** One way in which a product can answer a typed word. */
 export interface Reading {
@@ -16,7 +17,7 @@ export const costs = { meaning: 1, textStart: 12, soundStart: 13, inCategory: 30
 
 /** A match is dropped when another in its script is closer by more than this. */
 const MATCH_SPREAD = 3;
-const GUESS_SPREAD = 2;
+const GUESS_SPREAD = 1;
 const MAX_GUESSES = 3;
 
 interface Scored {
@@ -50,7 +51,7 @@ function bySound(typed: Word, shopWords: Word[]): Reading[] {
 
 function byMeaning(typed: Word, shopWords: Word[]): Reading[] {
   const spellings = (wanted: Word): string[] =>
-    shopWords.filter((word) => soundsSame(wanted, word)).map(({ text }) => text);
+    shopWords.filter((word) => isSpellingOf(wanted, word)).map(({ text }) => text);
   return meaningsOf(typed)
     .flatMap(({ phrases }) => phrases)
     .flatMap((phrase) =>

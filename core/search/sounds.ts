@@ -1,4 +1,4 @@
-import { isDevanagari } from './words';
+import { isDevanagari } from './split';
 
 /*
  * Both scripts are read into one alphabet, a character to a sound. Besides the plain letters:
@@ -27,7 +27,7 @@ const tidying: Rewrite[] = [
   [/[a@]u/g, 'W'],
   [/([iY])y/g, '$1'],
   [/([aeou@])y(?=e)/g, '$1'],
-  [/^yu/, 'u'],
+  [/(^|[^aeiouEOYW@])yu/g, '$1u'],
   [/(.)\1+/g, '$1'],
 ];
 
@@ -42,7 +42,7 @@ function readDevanagari(word: string): string {
 
 const romanConsonants: Rewrite[] = [
   [/ph/g, 'f'],
-  [/ch(?=[lr])/g, 'k'],
+  [/^ch(?=[lr])|ch(?=lor)/g, 'k'],
   [/[tc]?ch/g, 'C'],
   [/sh/g, 'S'],
   [/c(?=[eiy])/g, 's'],
@@ -107,18 +107,28 @@ const toPlain: Rewrite[] = [
   // Speech drops the unwritten vowel between two syllables: कीटनाशक is kitnashak.
   [/([aeiouEOYW@]N?[^aeiouEOYW@]H?)@(?=[^aeiouEOYW@]H?[aeiouEOYW@])/g, '$1'],
   [/@/g, 'a'],
-  [/E/g, 'e'],
   [/[OW]/g, 'o'],
-  [/S/g, 's'],
   [/D/g, 'd'],
   [/z/g, 'j'],
   [/[nN](?=h)|N$/g, ''],
   [/N/g, 'n'],
 ];
 
+const romanLetters: Record<string, string> = { E: 'ai', Y: 'ai', C: 'ch', S: 'sh', H: 'h' };
+
+export function inRoman(sound: string): string {
+  return rewrite(sound, toPlain).replace(/[EYCSH]/g, (letter) => romanLetters[letter] ?? letter);
+}
+
 /** A sound without the distinctions that spellings disagree on. */
-export function plainSound(sound: string): string {
-  return rewrite(sound, toPlain);
+function plainSound(sound: string): string {
+  return rewrite(sound, toPlain).replace(/E/g, 'e').replace(/S/g, 's');
+}
+
+/** English writes ट्रैक as trac and फर्टि as ferti. */
+export function startKey(sound: string): string | null {
+  const key = plainSound(sound.replace(/E|e(?=r[^aeiou@])/g, 'a'));
+  return key.length >= 3 ? key : null;
 }
 
 /** Equal for spellings that nobody would tell apart by ear: gehu, gehoon, गेहूँ and गेंहू. */

@@ -2,7 +2,7 @@ import type { Category } from '../catalogue/categories';
 import type { Crop } from '../values/farming';
 import type { Bilingual } from '../values/language';
 import type { ProductFilters } from './api';
-import { isNumber, partsOfGrade, wordsOf } from './words';
+import { isNumber, partsOfGrade, wordsOf } from './split';
 
 interface Searchable {
   category: Category;

@@ -1,5 +1,5 @@
 import type { Category } from '@halbeej/core/catalogue/categories';
-import { slipKeys, toWord } from '@halbeej/core/search/likeness';
+import { slipKeys, toWord } from '@halbeej/core/search/word';
 import { isTag, tag, termsOf } from '@halbeej/core/search/terms';
 import { type SQL, sql } from 'drizzle-orm';
 import { products } from '../catalogue/tables';
