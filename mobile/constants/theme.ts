@@ -44,7 +44,6 @@ export const colors = {
   clear: 'transparent',
   scrim: 'rgba(0, 0, 0, 0.5)',
   capsule: 'rgba(0, 0, 0, 0.6)',
-  toast: 'rgba(0, 0, 0, 0.85)',
 } as const;
 export type Color = keyof typeof colors;
 

@@ -17,7 +17,7 @@ import { useDates } from '@/hooks/useDates';
 import { useLocale } from '@/hooks/useLocale';
 import { useAppDispatch } from '@/hooks/useStore';
 import { useRequestCodeMutation, useVerifyCodeMutation } from '@/store/endpoints/auth';
-import { isDefinite, asProblem } from '@/store/problem';
+import { asProblem, isDefinite } from '@/store/problem';
 import { signedIn } from '@/store/session';
 import { AuthPage } from './AuthPage';
 import { type SentCode, SentCodeContext } from './sentCode';
@@ -53,7 +53,7 @@ function CodeForm({ phone, resendAfterSeconds }: SentCode): ReactNode {
     if (data) return dispatch(signedIn({ token: data.token, user: data.user }));
     fail(error);
     // After a lost connection the same code is worth another try.
-    if (isDefinite(asProblem(error))) form.reset();
+    if (isDefinite(asProblem(error)) || retryAfter(error)) form.reset();
   });
 
   const resend = async (): Promise<void> => {

@@ -8,7 +8,8 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { colors } from '@/constants/theme';
-import { ToastOutlet } from './Toast';
+import { useLayer } from './Layers';
+import { Toast } from './Toast';
 
 interface Props {
   label: string;
@@ -21,9 +22,11 @@ interface Props {
 
 /** The dimmed layer under sheets and dialogs. */
 export function Overlay({ label, onDismiss, style, children }: Props): ReactNode {
+  const { isCovered } = useLayer();
   return (
     <Modal
       aria-label={label}
+      aria-hidden={isCovered}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -40,7 +43,7 @@ export function Overlay({ label, onDismiss, style, children }: Props): ReactNode
           {children}
         </View>
       </KeyboardAvoidingView>
-      <ToastOutlet />
+      {!isCovered && <Toast />}
     </Modal>
   );
 }

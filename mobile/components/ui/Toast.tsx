@@ -1,17 +1,9 @@
 import { SECOND } from '@halbeej/core/values/time';
-import {
-  createContext,
-  type Dispatch,
-  type ReactNode,
-  type SetStateAction,
-  use,
-  useEffect,
-  useId,
-  useState,
-} from 'react';
+import { createContext, type ReactNode, use, useEffect, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, layout, radius, space } from '@/constants/theme';
+import { colors, layout, radius, shadows, space } from '@/constants/theme';
+import { LayersProvider, useIsPageCovered } from './Layers';
 import { Text } from './Text';
 
 const SHOWN_FOR = 5 * SECOND;
@@ -19,8 +11,7 @@ const SHOWN_FOR = 5 * SECOND;
 type ShowToast = (message: string) => void;
 
 const ShowContext = createContext<ShowToast>(() => undefined);
-const OutletsContext = createContext<Dispatch<SetStateAction<string[]>>>(() => undefined);
-const CurrentContext = createContext<{ message?: string; outlet?: string }>({});
+const MessageContext = createContext<string | undefined>(undefined);
 
 export function useToast(): ShowToast {
   return use(ShowContext);
@@ -28,7 +19,6 @@ export function useToast(): ShowToast {
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
   const [toast, setToast] = useState<{ message: string }>();
-  const [outlets, setOutlets] = useState<string[]>([]);
   const [show] = useState<ShowToast>(() => (message: string) => setToast({ message }));
 
   useEffect(() => {
@@ -40,32 +30,25 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
 
   return (
     <ShowContext value={show}>
-      <OutletsContext value={setOutlets}>
-        <CurrentContext value={{ message: toast?.message, outlet: outlets.at(-1) }}>
+      <MessageContext value={toast?.message}>
+        <LayersProvider>
           {children}
-          {toast && outlets.length === 0 && <Toast message={toast.message} />}
-        </CurrentContext>
-      </OutletsContext>
+          <PageToast />
+        </LayersProvider>
+      </MessageContext>
     </ShowContext>
   );
 }
 
-/** A modal covers the whole app, so the one on top draws the toast itself. */
-export function ToastOutlet(): ReactNode {
-  const id = useId();
-  const setOutlets = use(OutletsContext);
-  const { message, outlet } = use(CurrentContext);
-
-  useEffect(() => {
-    setOutlets((outlets) => [...outlets, id]);
-    return () => setOutlets((outlets) => outlets.filter((other) => other !== id));
-  }, [id, setOutlets]);
-
-  return message && outlet === id ? <Toast message={message} /> : null;
+function PageToast(): ReactNode {
+  return useIsPageCovered() ? null : <Toast />;
 }
 
-function Toast({ message }: { message: string }): ReactNode {
+/** A modal covers the whole app, so the one on top draws the toast itself. */
+export function Toast(): ReactNode {
+  const message = use(MessageContext);
   const { top } = useSafeAreaInsets();
+  if (!message) return null;
   return (
     <View style={[styles.place, { top: top + space.sm }]}>
       <View role="alert" style={styles.toast}>
@@ -91,6 +74,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
     borderRadius: radius.control,
-    backgroundColor: colors.toast,
+    backgroundColor: colors.text,
+    boxShadow: shadows.dialog,
   },
 });

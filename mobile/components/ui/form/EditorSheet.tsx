@@ -5,6 +5,7 @@ import { Button } from '../Button';
 import { Sheet } from '../Sheet';
 import { useToast } from '../Toast';
 import { FormError } from './FormError';
+import { useIsPictureOnItsWay } from './usePictureUpload';
 import { useSubmit } from './useSubmit';
 
 interface Props<Values extends FieldValues, Output> {
@@ -29,6 +30,7 @@ export function EditorSheet<Values extends FieldValues, Output>({
 }: Props<Values, Output>): ReactNode {
   const { t } = useLocale();
   const toast = useToast();
+  const isPictureOnItsWay = useIsPictureOnItsWay();
   const { isDirty } = useFormState({ control: form.control });
   const { submit, isSubmitting, error } = useSubmit(form, async (values) => {
     await onSave(values);
@@ -39,7 +41,7 @@ export function EditorSheet<Values extends FieldValues, Output>({
   return (
     <Sheet
       title={title}
-      dirty={isDirty}
+      dirty={isDirty || isPictureOnItsWay}
       onClose={onClose}
       footer={
         <>
@@ -47,6 +49,7 @@ export function EditorSheet<Values extends FieldValues, Output>({
           <Button
             label={saveLabel ?? t('common.save')}
             needsNetwork
+            disabled={isPictureOnItsWay}
             loading={isSubmitting}
             onPress={submit}
           />

@@ -25,8 +25,16 @@ function formWith({ file, uri, fileName, mimeType }: ImagePickerAsset): FormData
   return form;
 }
 
+const shared = { fixedCacheKey: 'picture' };
+
+/** A form that was saved now would go without the picture. */
+export function useIsPictureOnItsWay(): boolean {
+  const [, { isLoading }] = useUploadPictureMutation(shared);
+  return isLoading;
+}
+
 export function usePictureUpload(): PictureUpload {
-  const [upload] = useUploadPictureMutation();
+  const [upload] = useUploadPictureMutation(shared);
   const [isUploading, setIsUploading] = useState(false);
   const [error, setError] = useState<unknown>();
 
