@@ -1,4 +1,11 @@
 import { toThousandths } from './packSize';
+import type { Quantity } from './productInput';
+
+/** What an area takes at the label's dose. Plants and other pieces come whole. */
+export function amountFor({ amount, unit }: Quantity, acres: number): Quantity {
+  const exact = toThousandths(amount * acres) / 1000;
+  return { amount: unit === 'piece' ? Math.ceil(exact) : exact, unit };
+}
 
 export interface PackChoice {
   amount: number;

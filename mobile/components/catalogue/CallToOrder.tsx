@@ -1,0 +1,25 @@
+import { formatPhone } from '@halbeej/core/values/digits';
+import type { ReactNode } from 'react';
+import { Button } from '@/components/ui/Button';
+import { useToast } from '@/components/ui/Toast';
+import { call } from '@/device/call';
+import { useLocale } from '@/hooks/useLocale';
+import { useShop } from '@/hooks/useShop';
+
+/** Given a product's name, it is drawn small, for that product's card. */
+export function CallToOrder({ name }: { name?: string }): ReactNode {
+  const { t } = useLocale();
+  const toast = useToast();
+  const phone = useShop()?.supportPhone;
+  const label = t('catalogue.callToOrder');
+
+  const dial = async (): Promise<void> => {
+    if (!phone) toast(t('catalogue.noNumber'));
+    else if (!(await call(phone))) toast(t('catalogue.callUs', { phone: formatPhone(phone) }));
+  };
+
+  if (!name) return <Button icon="call" label={label} onPress={dial} />;
+  return (
+    <Button compact variant="secondary" label={label} aria-label={`${label}: ${name}`} onPress={dial} />
+  );
+}

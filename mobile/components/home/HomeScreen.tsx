@@ -1,0 +1,120 @@
+import { Category } from '@halbeej/core/catalogue/categories';
+import type { Home } from '@halbeej/core/home/api';
+import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CategoryTile } from '@/components/catalogue/CategoryTile';
+import { CARD_HEIGHT } from '@/components/catalogue/ProductCard';
+import { ProductRow } from '@/components/catalogue/ProductRow';
+import { Rail } from '@/components/catalogue/Rail';
+import { Countdown } from '@/components/offers/Countdown';
+import { useBannerHeight } from '@/components/offers/OfferBanner';
+import { EmptyState } from '@/components/ui/EmptyState';
+import type { Query } from '@/components/ui/query';
+import { QueryState } from '@/components/ui/QueryState';
+import { Screen } from '@/components/ui/Screen';
+import { Skeleton, SkeletonList } from '@/components/ui/Skeleton';
+import { usePullToRefresh } from '@/components/ui/usePullToRefresh';
+import { layout, scale, space } from '@/constants/theme';
+import { useFreshOnFocus } from '@/hooks/useFreshOnFocus';
+import { useHasEnded } from '@/hooks/useHasEnded';
+import { useHome } from '@/hooks/useHome';
+import { useLocale } from '@/hooks/useLocale';
+import { BannerCarousel } from './BannerCarousel';
+import { CropRow } from './CropRow';
+import { OrderStrip } from './OrderStrip';
+import { Recommended } from './Recommended';
+import { ServiceTiles } from './ServiceTiles';
+import { ShopHeader } from './ShopHeader';
+
+export function HomeScreen(): ReactNode {
+  const query = useFreshOnFocus(useHome());
+  return (
+    <Screen body="fixed" header={<ShopHeader />} query={query}>
+      <QueryState query={query} skeleton={<HomeSkeleton />}>
+        {(home) => <Sections home={home} query={query} />}
+      </QueryState>
+    </Screen>
+  );
+}
+
+const keyOf = (section: ReactElement): string => String(section.key);
+
+/** A list of sections, so that those far down the page fetch no pictures until they are near. */
+function Sections({ home, query }: { home: Home; query: Query }): ReactNode {
+  const { t } = useLocale();
+  const refreshControl = usePullToRefresh(query);
+  const dealsEndAt = home.deals[0]?.dealEndsAt;
+  const hasEnded = useHasEnded([dealsEndAt, ...home.banners.map(({ endsAt }) => endsAt)]);
+  const isNewDay = hasEnded(dealsEndAt);
+  const { refetch } = query;
+
+  useEffect(() => {
+    if (isNewDay) refetch();
+  }, [isNewDay, refetch]);
+
+  const sections = [
+    <BannerCarousel key="banners" offers={home.banners.filter(({ endsAt }) => !hasEnded(endsAt))} />,
+    home.orderOnItsWay && <OrderStrip key="order" order={home.orderOnItsWay} />,
+    home.newArrivals.length > 0 ? (
+      <Rail
+        key="categories"
+        title={t('home.categories')}
+        items={Category.options}
+        itemWidth={scale(124)}
+        keyOf={String}
+        renderItem={(category) => <CategoryTile category={category} />}
+        onSeeAll={() => router.navigate('/categories')}
+      />
+    ) : (
+      <EmptyState key="empty" icon="storefront-outline" title={t('home.empty')} hint={t('catalogue.emptyHint')} />
+    ),
+    dealsEndAt && !isNewDay ? (
+      <ProductRow
+        key="deals"
+        title={t('offers.deals')}
+        aside={<Countdown endsAt={dealsEndAt} />}
+        products={home.deals}
+        onSeeAll={() => router.push('/deals')}
+      />
+    ) : null,
+    <ServiceTiles key="services" />,
+    <Recommended key="recommended" home={home} />,
+    <CropRow key="crops" crops={home.crops} />,
+    <ProductRow key="again" title={t('home.buyAgain')} products={home.buyAgain} />,
+    <ProductRow
+      key="new"
+      title={t('home.newArrivals')}
+      products={home.newArrivals}
+      onSeeAll={() => router.push({ pathname: '/search', params: { sort: 'newest' } })}
+    />,
+  ];
+
+  return (
+    <FlashList
+      data={sections.filter((section) => section !== null)}
+      keyExtractor={keyOf}
+      getItemType={keyOf}
+      renderItem={({ item }) => item}
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={refreshControl}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+function HomeSkeleton(): ReactNode {
+  return (
+    <View style={styles.skeleton}>
+      <Skeleton height={useBannerHeight()} />
+      <Skeleton height={space.xl} width="45%" />
+      <SkeletonList rows={1} columns={2} height={CARD_HEIGHT} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: space.xl },
+  skeleton: { flex: 1, overflow: 'hidden', gap: space.xl, paddingTop: space.xs, paddingHorizontal: layout.gutter },
+});
