@@ -5,7 +5,6 @@ import type {
   StaffProductQuery,
   StaffProductRow,
 } from '@halbeej/core/catalogue/api';
-import { LOW_STOCK_UNITS } from '@halbeej/core/catalogue/stockMovement';
 import { and, desc, eq, not, type SQL, sql } from 'drizzle-orm';
 import type * as z from 'zod';
 import { shelfPrices } from '../offers/tables';
@@ -19,7 +18,7 @@ import { lacksGst, lacksHindi, products, staffSearchText } from './tables';
 
 /** Conditions on `products` joined to `stock_levels`, each with an index of its own. */
 export const productFlags: Record<ProductFlag, SQL> = {
-  low_stock: sql`(${products.active} and ${stockLevels.onHand} <= ${LOW_STOCK_UNITS})`,
+  low_stock: sql`(${products.active} and ${stockLevels.isLow})`,
   missing_hindi: lacksHindi,
   no_gst: lacksGst,
   inactive: not(products.active),

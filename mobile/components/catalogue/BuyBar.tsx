@@ -50,14 +50,26 @@ function CartBar({ product }: { product: ProductCard }): ReactNode {
       <Text variant="title">{formatRupees(qty * product.salePricePaise)}</Text>
       <View aria-live="polite" style={styles.inCart}>
         {inCart > 0 && (
-          <LinkText chevron label={t('catalogue.inCart', { qty: inCart })} onPress={() => router.dismissTo('/cart')} />
+          <LinkText
+            chevron
+            label={t('catalogue.inCart', { qty: inCart })}
+            onPress={() => router.dismissTo('/cart')}
+          />
         )}
       </View>
     </Row>
   );
   return (
     <ActionBar above={most > 0 && price}>
-      {most > 0 && <Stepper label={t('catalogue.quantity')} value={qty} min={1} max={most} onChange={setChosen} />}
+      {most > 0 && (
+        <Stepper
+          label={t('catalogue.quantity')}
+          value={qty}
+          min={1}
+          max={most}
+          onChange={setChosen}
+        />
+      )}
       <Button
         label={t(most > 0 ? 'cart.add' : 'cart.soldOut')}
         disabled={most === 0}

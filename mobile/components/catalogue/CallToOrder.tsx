@@ -20,6 +20,12 @@ export function CallToOrder({ name }: { name?: string }): ReactNode {
 
   if (!name) return <Button icon="call" label={label} onPress={dial} />;
   return (
-    <Button compact variant="secondary" label={label} aria-label={`${label}: ${name}`} onPress={dial} />
+    <Button
+      compact
+      variant="secondary"
+      label={label}
+      aria-label={`${label}: ${name}`}
+      onPress={dial}
+    />
   );
 }

@@ -8,5 +8,12 @@ import { useLocale } from '@/hooks/useLocale';
 export function CartButton(): ReactNode {
   const { t } = useLocale();
   const count = useCartCount();
-  return <IconButton icon="cart-outline" label={t('cart.title')} count={count} onPress={() => router.dismissTo('/cart')} />;
+  return (
+    <IconButton
+      icon="cart-outline"
+      label={t('cart.title')}
+      count={count}
+      onPress={() => router.dismissTo('/cart')}
+    />
+  );
 }

@@ -41,11 +41,14 @@ export function CategoriesScreen(): ReactNode {
 function CategoryRow({ category }: { category: Category }): ReactNode {
   const { t, local } = useLocale();
   const isOnline = useIsOnline();
-  const { currentData, error, isFetching, refetch } = useProductsInfiniteQuery({ query: { category } });
+  const { currentData, error, isFetching, refetch } = useProductsInfiniteQuery({
+    query: { category },
+  });
   const title = local(categoryLabels[category]);
   const products = currentData?.pages[0]?.items;
 
-  if (products) return <ProductRow title={title} products={products} onSeeAll={() => openCategory(category)} />;
+  if (products)
+    return <ProductRow title={title} products={products} onSeeAll={() => openCategory(category)} />;
   if (!isOnline) return null;
   return (
     <View style={styles.waiting}>
@@ -63,7 +66,12 @@ function CategoryRow({ category }: { category: Category }): ReactNode {
 
 const styles = StyleSheet.create({
   content: { paddingTop: space.xs, paddingBottom: space.xl },
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, paddingHorizontal: layout.gutter },
+  tiles: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: space.sm,
+    paddingHorizontal: layout.gutter,
+  },
   tile: { flexBasis: '30%' },
   waiting: { paddingTop: space.sm, paddingHorizontal: layout.gutter },
   heading: { minHeight: layout.touch },

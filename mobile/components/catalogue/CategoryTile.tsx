@@ -33,7 +33,12 @@ export function CategoryTile({ category, style }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, overflow: 'hidden', borderRadius: radius.chip, backgroundColor: colors.brown },
+  tile: {
+    flexGrow: 1,
+    overflow: 'hidden',
+    borderRadius: radius.chip,
+    backgroundColor: colors.brown,
+  },
   picture: { height: scale(98), backgroundColor: colors.brownTint },
   strip: { flexGrow: 1, justifyContent: 'center', padding: space.xs },
 });

@@ -15,7 +15,7 @@ import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
 import { useUser } from '@/hooks/useUser';
-import { useFarmQuery } from '@/store/endpoints/account';
+import { useFarmQuery } from '@/store/endpoints/farm';
 import { PackMix } from './PackMix';
 import { Section } from './Section';
 
@@ -47,7 +47,12 @@ export function LandCalculator({ dose, packs }: Props): ReactNode {
           {t('catalogue.land.dose', { amount: formatQuantity(dose, language) })}
         </Text>
         <Pair>
-          <NumberField control={control} name="landAcres" label={t('catalogue.land.acres')} selectTextOnFocus />
+          <NumberField
+            control={control}
+            name="landAcres"
+            label={t('catalogue.land.acres')}
+            selectTextOnFocus
+          />
           <Field label={t('catalogue.land.needed')}>
             <Text aria-live="polite" variant="amount" color="green" style={styles.needed}>
               {needed ? formatQuantity(needed, language) : '–'}

@@ -20,7 +20,13 @@ function smallestFirst(a: ProductCard, b: ProductCard): number {
   return amountIn(a) - amountIn(b) || a.pricePaise - b.pricePaise || (a.id < b.id ? -1 : 1);
 }
 
-export function PackChoices({ packs, chosenId }: { packs: ProductCard[]; chosenId: string }): ReactNode {
+export function PackChoices({
+  packs,
+  chosenId,
+}: {
+  packs: ProductCard[];
+  chosenId: string;
+}): ReactNode {
   const { t } = useLocale();
   const title = t('catalogue.packSize');
   return (
@@ -45,7 +51,12 @@ function PackChip({ pack, isChosen }: { pack: ProductCard; isChosen: boolean }):
   };
 
   return (
-    <Touchable role="radio" aria-checked={isChosen} onPress={choose} style={[styles.pack, isChosen && styles.chosen]}>
+    <Touchable
+      role="radio"
+      aria-checked={isChosen}
+      onPress={choose}
+      style={[styles.pack, isChosen && styles.chosen]}
+    >
       <Row spread gap="xs">
         <Text variant="strong" color={isChosen ? 'green' : 'text'} style={styles.size}>
           {packSizeIn(pack.packSize, language) || local(pack.name)}

@@ -4,7 +4,6 @@ import type { ProductCard } from '@halbeej/core/catalogue/card';
 import { cheapestMix } from '@halbeej/core/catalogue/packMix';
 import { formatQuantity, packSizeIn, parsePackSize } from '@halbeej/core/catalogue/packSize';
 import type { Quantity } from '@halbeej/core/catalogue/productInput';
-import { formatRupees } from '@halbeej/core/values/money';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
@@ -31,7 +30,12 @@ export function PackMix({ needed, packs }: Props): ReactNode {
   const choices = packs.flatMap((product) => {
     const size = parsePackSize(product.packSize);
     if (size?.unit !== needed.unit || product.callToOrder) return [];
-    return { product, amount: size.amount, pricePaise: product.salePricePaise, maxQty: mostOf(product) };
+    return {
+      product,
+      amount: size.amount,
+      pricePaise: product.salePricePaise,
+      maxQty: mostOf(product),
+    };
   });
   const most = choices.reduce((sum, { amount, maxQty }) => sum + amount * maxQty, 0);
   const mix = cheapestMix(choices, needed.amount);
@@ -39,7 +43,12 @@ export function PackMix({ needed, packs }: Props): ReactNode {
   if (choices.length === 0) return null;
   if (most === 0) return <Notice tone="amber" text={t('catalogue.land.soldOut')} />;
   if (!mix) {
-    return <Notice tone="amber" text={t('catalogue.land.tooMuch', { most: inWords(most), limit: MAX_QTY })} />;
+    return (
+      <Notice
+        tone="amber"
+        text={t('catalogue.land.tooMuch', { most: inWords(most), limit: MAX_QTY })}
+      />
+    );
   }
 
   const held = mix.reduce((sum, { pack, qty }) => sum + pack.amount * qty, 0);
@@ -61,9 +70,19 @@ export function PackMix({ needed, packs }: Props): ReactNode {
         totalPaise={mix.reduce((sum, { pack, qty }) => sum + pack.pricePaise * qty, 0)}
       />
       {missing.length > 0 ? (
-        <Button variant="secondary" label={t('catalogue.land.add')} needsNetwork onPress={() => add(missing)} />
+        <Button
+          variant="secondary"
+          label={t('catalogue.land.add')}
+          needsNetwork
+          onPress={() => add(missing)}
+        />
       ) : (
-        <Button variant="secondary" icon="checkmark" label={t('catalogue.land.added')} onPress={() => router.dismissTo('/cart')} />
+        <Button
+          variant="secondary"
+          icon="checkmark"
+          label={t('catalogue.land.added')}
+          onPress={() => router.dismissTo('/cart')}
+        />
       )}
     </>
   );

@@ -13,7 +13,11 @@ import { useLocale } from '@/hooks/useLocale';
 const inks: Record<Toxicity, Color> = { red: 'red', yellow: 'gold', blue: 'blue', green: 'leaf' };
 
 /** The toxicity diamond that Indian law puts on the pack, in colour and in words. */
-export function PesticideLabel({ product: { toxicity, activeIngredient } }: { product: Product }): ReactNode {
+export function PesticideLabel({
+  product: { toxicity, activeIngredient },
+}: {
+  product: Product;
+}): ReactNode {
   const { t, local } = useLocale();
   if (!toxicity && !activeIngredient) return null;
   return (
@@ -33,7 +37,9 @@ export function PesticideLabel({ product: { toxicity, activeIngredient } }: { pr
         </Row>
       )}
       {activeIngredient && (
-        <DetailRows rows={[{ label: t('catalogue.activeIngredient'), value: local(activeIngredient) }]} />
+        <DetailRows
+          rows={[{ label: t('catalogue.activeIngredient'), value: local(activeIngredient) }]}
+        />
       )}
     </Card>
   );

@@ -31,6 +31,12 @@ export function Price({ product: { salePricePaise, mrpPaise }, large }: Props): 
 }
 
 const styles = StyleSheet.create({
-  prices: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, alignItems: 'baseline', columnGap: space.sm },
+  prices: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexShrink: 1,
+    alignItems: 'baseline',
+    columnGap: space.sm,
+  },
   struck: { textDecorationLine: 'line-through' },
 });

@@ -48,11 +48,20 @@ export function ProductCard({ product: saved, note }: Props): ReactNode {
 
   return (
     <View style={styles.card}>
-      <Touchable role="link" aria-label={spoken.filter(Boolean).join(', ')} onPress={open} style={styles.link}>
+      <Touchable
+        role="link"
+        aria-label={spoken.filter(Boolean).join(', ')}
+        onPress={open}
+        style={styles.link}
+      >
         <View>
           <Picture path={product.image} style={styles.picture} />
           {discount && (
-            <Text variant="tag" color="white" style={[styles.tag, product.dealEndsAt !== null && styles.deal]}>
+            <Text
+              variant="tag"
+              color="white"
+              style={[styles.tag, product.dealEndsAt !== null && styles.deal]}
+            >
               {discount}
             </Text>
           )}

@@ -9,7 +9,11 @@ interface Props<Product> extends RailHeading {
   noteFor?: (product: Product) => string;
 }
 
-export function ProductRow<Product extends Card>({ products, noteFor, ...heading }: Props<Product>): ReactNode {
+export function ProductRow<Product extends Card>({
+  products,
+  noteFor,
+  ...heading
+}: Props<Product>): ReactNode {
   return (
     <Rail
       {...heading}

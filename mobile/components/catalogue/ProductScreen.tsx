@@ -47,7 +47,9 @@ export function ProductScreen({ id }: { id: string }): ReactNode {
   }
   // While another pack loads, `data` is still the last one, whose family is the same.
   const family = query.data ? [query.data, ...query.data.otherPacks] : [];
-  return <ProductPage saved={card} others={family.filter((pack) => pack.id !== id)} query={query} />;
+  return (
+    <ProductPage saved={card} others={family.filter((pack) => pack.id !== id)} query={query} />
+  );
 }
 
 interface PageProps {

@@ -21,7 +21,15 @@ interface Props<Item> extends RailHeading {
 }
 
 /** A headed row that slides sideways. With no items it shows nothing. */
-export function Rail<Item>({ title, aside, onSeeAll, items, itemWidth, keyOf, renderItem }: Props<Item>): ReactNode {
+export function Rail<Item>({
+  title,
+  aside,
+  onSeeAll,
+  items,
+  itemWidth,
+  keyOf,
+  renderItem,
+}: Props<Item>): ReactNode {
   if (items.length === 0) return null;
   return (
     <View role="region" aria-label={title} style={styles.rail}>

@@ -38,6 +38,12 @@ export function SearchLink({ within }: { within?: Aisle }): ReactNode {
 
 const styles = StyleSheet.create({
   frame: { flexGrow: 1, flexShrink: 1, gap: 0, paddingRight: 0 },
-  field: { flex: 1, minHeight: layout.touch, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  field: {
+    flex: 1,
+    minHeight: layout.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+  },
   hint: { flex: 1 },
 });

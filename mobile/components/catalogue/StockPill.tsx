@@ -6,6 +6,7 @@ import { useLocale } from '@/hooks/useLocale';
 export function StockPill({ units }: { units: number }): ReactNode {
   const { t } = useLocale();
   if (units === 0) return <Pill tone="red" label={t('cart.soldOut')} />;
-  if (units <= LOW_STOCK_UNITS) return <Pill tone="amber" label={t('cart.onlyLeft', { qty: units })} />;
+  if (units <= LOW_STOCK_UNITS)
+    return <Pill tone="amber" label={t('cart.onlyLeft', { qty: units })} />;
   return <Pill tone="green" label={t('catalogue.inStock')} />;
 }

@@ -8,5 +8,7 @@ export function useUnitPrice({ packSize, salePricePaise }: ProductCard): string 
   const { t } = useLocale();
   const size = parsePackSize(packSize);
   if (!size || (size.unit === 'piece' && size.amount === 1)) return null;
-  return t(`catalogue.pricePer.${size.unit}`, { price: formatRupees(unitPricePaise(salePricePaise, size)) });
+  return t(`catalogue.pricePer.${size.unit}`, {
+    price: formatRupees(unitPricePaise(salePricePaise, size)),
+  });
 }

@@ -22,7 +22,9 @@ export function BannerCarousel({ offers }: { offers: Offer[] }): ReactNode {
   const page = Math.min(chosen, count - 1);
 
   useEffect(() => {
-    void AccessibilityInfo.isReduceMotionEnabled().then((isReduced) => isReduced && setIsStill(true));
+    void AccessibilityInfo.isReduceMotionEnabled().then(
+      (isReduced) => isReduced && setIsStill(true),
+    );
   }, []);
 
   useEffect(() => {

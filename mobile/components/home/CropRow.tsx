@@ -21,9 +21,17 @@ export function CropRow({ crops }: { crops: Crop[] }): ReactNode {
       itemWidth={SIZE}
       keyOf={String}
       renderItem={(crop) => (
-        <Touchable role="link" onPress={() => router.push({ pathname: '/crop/[crop]', params: { crop } })}>
+        <Touchable
+          role="link"
+          onPress={() => router.push({ pathname: '/crop/[crop]', params: { crop } })}
+        >
           <View style={styles.disc}>
-            <Image source={cropArt[crop]} recyclingKey={crop} accessibilityLabel="" style={styles.picture} />
+            <Image
+              source={cropArt[crop]}
+              recyclingKey={crop}
+              accessibilityLabel=""
+              style={styles.picture}
+            />
           </View>
           <Text variant="tag" align="center">
             {local(cropLabels[crop])}

@@ -55,7 +55,10 @@ function Sections({ home, query }: { home: Home; query: Query }): ReactNode {
   }, [isNewDay, refetch]);
 
   const sections = [
-    <BannerCarousel key="banners" offers={home.banners.filter(({ endsAt }) => !hasEnded(endsAt))} />,
+    <BannerCarousel
+      key="banners"
+      offers={home.banners.filter(({ endsAt }) => !hasEnded(endsAt))}
+    />,
     home.orderOnItsWay && <OrderStrip key="order" order={home.orderOnItsWay} />,
     home.newArrivals.length > 0 ? (
       <Rail
@@ -68,7 +71,12 @@ function Sections({ home, query }: { home: Home; query: Query }): ReactNode {
         onSeeAll={() => router.navigate('/categories')}
       />
     ) : (
-      <EmptyState key="empty" icon="storefront-outline" title={t('home.empty')} hint={t('catalogue.emptyHint')} />
+      <EmptyState
+        key="empty"
+        icon="storefront-outline"
+        title={t('home.empty')}
+        hint={t('catalogue.emptyHint')}
+      />
     ),
     dealsEndAt && !isNewDay ? (
       <ProductRow
@@ -116,5 +124,11 @@ function HomeSkeleton(): ReactNode {
 
 const styles = StyleSheet.create({
   content: { paddingBottom: space.xl },
-  skeleton: { flex: 1, overflow: 'hidden', gap: space.xl, paddingTop: space.xs, paddingHorizontal: layout.gutter },
+  skeleton: {
+    flex: 1,
+    overflow: 'hidden',
+    gap: space.xl,
+    paddingTop: space.xs,
+    paddingHorizontal: layout.gutter,
+  },
 });

@@ -19,11 +19,19 @@ export function Recommended({ home: { recommended, knowsFarm } }: { home: Home }
     <>
       <ProductRow
         title={t('home.recommended')}
-        products={recommended.filter(({ reason, dealEndsAt }) => reason.kind !== 'deal' || !hasEnded(dealEndsAt))}
+        products={recommended.filter(
+          ({ reason, dealEndsAt }) => reason.kind !== 'deal' || !hasEnded(dealEndsAt),
+        )}
         noteFor={reasonFor}
       />
       {!knowsFarm && (
-        <ShortcutStrip icon="leaf-outline" tone="green" title={t('home.farm')} hint={t('home.farmHint')} href="/farm" />
+        <ShortcutStrip
+          icon="leaf-outline"
+          tone="green"
+          title={t('home.farm')}
+          hint={t('home.farmHint')}
+          href="/farm"
+        />
       )}
     </>
   );

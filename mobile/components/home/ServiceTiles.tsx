@@ -11,7 +11,15 @@ export function ServiceTiles(): ReactNode {
   const offersUic = useShop()?.features.uic;
   return (
     <View style={styles.tiles}>
-      {offersUic && <ShortcutTile icon="card-outline" tone="blue" title={t('home.uic')} hint={t('home.uicHint')} href="/uic" />}
+      {offersUic && (
+        <ShortcutTile
+          icon="card-outline"
+          tone="blue"
+          title={t('home.uic')}
+          hint={t('home.uicHint')}
+          href="/uic"
+        />
+      )}
       <ShortcutTile
         icon="flask-outline"
         tone="green"
@@ -19,11 +27,22 @@ export function ServiceTiles(): ReactNode {
         hint={t('home.tissueCultureHint')}
         href="/category/tissue_culture"
       />
-      <ShortcutTile icon="pricetags-outline" tone="amber" title={t('home.offers')} hint={t('home.offersHint')} href="/offers" />
+      <ShortcutTile
+        icon="pricetags-outline"
+        tone="amber"
+        title={t('home.offers')}
+        hint={t('home.offersHint')}
+        href="/offers"
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', gap: space.sm, paddingTop: space.xl, paddingHorizontal: layout.gutter },
+  tiles: {
+    flexDirection: 'row',
+    gap: space.sm,
+    paddingTop: space.xl,
+    paddingHorizontal: layout.gutter,
+  },
 });

@@ -20,7 +20,11 @@ export function ShopHeader(): ReactNode {
   return (
     <View style={styles.header}>
       <Row>
-        <Image source={require('@/assets/images/logo.png')} accessibilityLabel="" style={styles.logo} />
+        <Image
+          source={require('@/assets/images/logo.png')}
+          accessibilityLabel=""
+          style={styles.logo}
+        />
         <View style={styles.name}>
           <Text role="heading" variant="title" color="green">
             {t('common.appName')}
@@ -30,7 +34,11 @@ export function ShopHeader(): ReactNode {
           </Text>
         </View>
         <LanguageChip />
-        <Touchable aria-label={t('home.myProfile')} onPress={() => router.navigate('/account')} style={styles.avatar}>
+        <Touchable
+          aria-label={t('home.myProfile')}
+          onPress={() => router.navigate('/account')}
+          style={styles.avatar}
+        >
           <Avatar name={user?.name} size={32} />
         </Touchable>
       </Row>

@@ -19,7 +19,11 @@ interface Props {
 export function ShortcutStrip({ icon, tone, title, hint, href }: Props): ReactNode {
   const { ink, fill } = tones[tone];
   return (
-    <Touchable role="link" onPress={() => router.push(href)} style={[styles.strip, { backgroundColor: colors[fill] }]}>
+    <Touchable
+      role="link"
+      onPress={() => router.push(href)}
+      style={[styles.strip, { backgroundColor: colors[fill] }]}
+    >
       <IconDisc icon={icon} size={40} ink={ink} fill="white" />
       <View style={styles.words}>
         <Text variant="label">{title}</Text>

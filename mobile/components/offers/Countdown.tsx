@@ -18,5 +18,7 @@ export function Countdown({ endsAt, named }: Props): ReactNode {
     .map((part) => String(Math.floor(part)).padStart(2, '0'))
     .join(':');
   const left = t('offers.timeLeft', { time });
-  return <Pill tone="amber" icon="time-outline" label={named ? `${t('offers.deal')} · ${left}` : left} />;
+  return (
+    <Pill tone="amber" icon="time-outline" label={named ? `${t('offers.deal')} · ${left}` : left} />
+  );
 }

@@ -27,7 +27,9 @@ export function DealsScreen(): ReactNode {
             </Row>
           )
         }
-        empty={<NoProducts icon="time-outline" title={t('offers.noDeals')} hint={t('offers.noneHint')} />}
+        empty={
+          <NoProducts icon="time-outline" title={t('offers.noDeals')} hint={t('offers.noneHint')} />
+        }
       />
     </Screen>
   );

@@ -15,7 +15,9 @@ const WORDS_HEIGHT = scale(150);
 
 export function useBannerHeight(): number {
   const width = useContentWidth() - 2 * layout.gutter;
-  return Math.round(Math.max(width / WIDTH_TO_HEIGHT, WORDS_HEIGHT * useWindowDimensions().fontScale));
+  return Math.round(
+    Math.max(width / WIDTH_TO_HEIGHT, WORDS_HEIGHT * useWindowDimensions().fontScale),
+  );
 }
 
 interface Props {

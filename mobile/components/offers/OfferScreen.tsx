@@ -31,7 +31,11 @@ export function OfferScreen({ id }: { id: string }): ReactNode {
           action={{ label: t('offers.seeCurrent'), onPress: () => router.dismissTo('/offers') }}
         />
       ) : (
-        <ProductGrid query={products} header={offer && <OfferTerms offer={offer} />} empty={<NoProducts />} />
+        <ProductGrid
+          query={products}
+          header={offer && <OfferTerms offer={offer} />}
+          empty={<NoProducts />}
+        />
       )}
     </Screen>
   );
@@ -48,7 +52,11 @@ function OfferTerms({ offer }: { offer: Offer }): ReactNode {
       {offer.isDealOfDay ? (
         <Countdown named endsAt={offer.endsAt} />
       ) : (
-        <Pill tone="amber" icon="time-outline" label={t('offers.until', { when: dateTime(lastMoment) })} />
+        <Pill
+          tone="amber"
+          icon="time-outline"
+          label={t('offers.until', { when: dateTime(lastMoment) })}
+        />
       )}
       {offer.couponCode && (
         <Notice tone="blue" icon="pricetag-outline" text={t('offers.enterCode')}>

@@ -19,7 +19,13 @@ export function OffersScreen(): ReactNode {
         query={offers}
         skeletonHeight={height}
         renderItem={(offer) => <OfferLink offer={offer} />}
-        empty={<NoProducts icon="pricetags-outline" title={t('offers.none')} hint={t('offers.noneHint')} />}
+        empty={
+          <NoProducts
+            icon="pricetags-outline"
+            title={t('offers.none')}
+            hint={t('offers.noneHint')}
+          />
+        }
       />
     </Screen>
   );

@@ -2,7 +2,10 @@ import type { PagedQuery } from '@/components/ui/query';
 import { useHasEnded } from '@/hooks/useHasEnded';
 
 /** A list without the offers or deals that have ended since it was read or saved. */
-export function useUnexpired<Item>(query: PagedQuery<Item>, endOf: (item: Item) => string | null): PagedQuery<Item> {
+export function useUnexpired<Item>(
+  query: PagedQuery<Item>,
+  endOf: (item: Item) => string | null,
+): PagedQuery<Item> {
   const { currentData } = query;
   const hasEnded = useHasEnded(currentData?.pages.flatMap(({ items }) => items.map(endOf)) ?? []);
   if (!currentData) return query;

@@ -17,14 +17,17 @@ export function LatestReviews({ product }: { product: Product }): ReactNode {
     { params: { id: product.id }, query: { limit: 3 } },
     { skip: !hasReviews },
   );
-  const seeAll = (): void => router.push({ pathname: '/reviews/[productId]', params: { productId: product.id } });
+  const seeAll = (): void =>
+    router.push({ pathname: '/reviews/[productId]', params: { productId: product.id } });
 
   return (
     <Section title={t('reviews.title')} onSeeAll={hasReviews ? seeAll : undefined}>
       <RatingSummary product={product} />
       {!hasReviews && <Text color="muted">{t('reviews.noneHint')}</Text>}
       {isFetching && !currentData && <SkeletonList rows={1} />}
-      {currentData?.pages[0]?.items.map((review) => <ReviewCard key={review.id} review={review} />)}
+      {currentData?.pages[0]?.items.map((review) => (
+        <ReviewCard key={review.id} review={review} />
+      ))}
       <ReviewLink product={product} />
     </Section>
   );

@@ -19,7 +19,10 @@ export function ReviewLink({ product, orderId }: Props): ReactNode {
   const isGuest = !useUser();
   const isOnline = useIsOnline();
   const [isOpen, setIsOpen] = useState(false);
-  const { currentData: mine, isFetching } = useMyReviewQuery({ params: { id: product.id } }, { skip: isGuest });
+  const { currentData: mine, isFetching } = useMyReviewQuery(
+    { params: { id: product.id } },
+    { skip: isGuest },
+  );
   const deliveredIn = orderId ?? mine?.orderId;
   if (!deliveredIn) return null;
 
@@ -34,7 +37,14 @@ export function ReviewLink({ product, orderId }: Props): ReactNode {
         disabled={!isOnline || isFetching}
         onPress={() => setIsOpen(true)}
       />
-      {isOpen && <ReviewSheet product={product} orderId={deliveredIn} review={review} onClose={() => setIsOpen(false)} />}
+      {isOpen && (
+        <ReviewSheet
+          product={product}
+          orderId={deliveredIn}
+          review={review}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
     </Row>
   );
 }

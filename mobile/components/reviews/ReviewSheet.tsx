@@ -13,7 +13,11 @@ import { Text } from '@/components/ui/Text';
 import { useToast } from '@/components/ui/Toast';
 import { radius, scale, space } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
-import { useEditReviewMutation, useRemoveReviewMutation, useWriteReviewMutation } from '@/store/endpoints/reviews';
+import {
+  useEditReviewMutation,
+  useRemoveReviewMutation,
+  useWriteReviewMutation,
+} from '@/store/endpoints/reviews';
 import { StarPicker } from './StarPicker';
 
 export type ReviewedProduct = Pick<ProductCard, 'id' | 'name' | 'image'>;
@@ -53,7 +57,11 @@ export function ReviewSheet({ product, orderId, review, onClose }: Props): React
         <Text variant="strong" align="center">
           {local(product.name)}
         </Text>
-        <StarPicker value={stars.field.value} onChange={stars.field.onChange} invalid={stars.fieldState.invalid} />
+        <StarPicker
+          value={stars.field.value}
+          onChange={stars.field.onChange}
+          invalid={stars.fieldState.invalid}
+        />
       </View>
       <TextField
         control={control}

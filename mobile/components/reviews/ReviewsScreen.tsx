@@ -28,7 +28,9 @@ export function ReviewsScreen({ productId: id }: { productId: string }): ReactNo
           )
         }
         renderItem={(review) => <ReviewCard review={review} />}
-        empty={<EmptyState icon="star-outline" title={t('reviews.none')} hint={t('reviews.noneHint')} />}
+        empty={
+          <EmptyState icon="star-outline" title={t('reviews.none')} hint={t('reviews.noneHint')} />
+        }
       />
     </Screen>
   );

@@ -42,5 +42,10 @@ export function StarPicker({ value, onChange, invalid }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  star: { width: layout.touch, height: layout.touch, alignItems: 'center', justifyContent: 'center' },
+  star: {
+    width: layout.touch,
+    height: layout.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

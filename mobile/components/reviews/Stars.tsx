@@ -13,7 +13,12 @@ function iconFor(share: number): IconName {
 export function Stars({ rating }: { rating: number }): ReactNode {
   const { t } = useLocale();
   return (
-    <View accessible role="img" aria-label={t('reviews.outOfFive', { rating })} style={styles.stars}>
+    <View
+      accessible
+      role="img"
+      aria-label={t('reviews.outOfFive', { rating })}
+      style={styles.stars}
+    >
       {STARS.map((star) => (
         <Icon key={star} name={iconFor(rating - star + 1)} size={16} color="darkGold" />
       ))}

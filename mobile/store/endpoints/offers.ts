@@ -1,7 +1,10 @@
 import { offerRoutes } from '@halbeej/core/offers/api';
 import { api, read, readPages } from '../api';
 
-const saved = { providesTags: ['Offers', 'Catalogue'], extraOptions: { keep: 'catalogue' } } as const;
+const saved = {
+  providesTags: ['Offers', 'Catalogue'],
+  extraOptions: { keep: 'catalogue' },
+} as const;
 
 export const {
   useOffersInfiniteQuery,

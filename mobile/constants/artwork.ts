@@ -1,0 +1,46 @@
+import type { Category } from '@halbeej/core/catalogue/categories';
+import type { Crop } from '@halbeej/core/values/farming';
+
+export const categoryArt: Record<Category, number> = {
+  seeds: require('@/assets/images/categories/seeds.webp'),
+  fertilizers: require('@/assets/images/categories/fertilizers.webp'),
+  pesticides: require('@/assets/images/categories/pesticides.webp'),
+  machinery: require('@/assets/images/categories/machinery.webp'),
+  tissue_culture: require('@/assets/images/categories/tissue_culture.webp'),
+};
+
+export const cropArt: Record<Crop, number> = {
+  wheat: require('@/assets/images/crops/wheat.webp'),
+  rice: require('@/assets/images/crops/rice.webp'),
+  maize: require('@/assets/images/crops/maize.webp'),
+  millet: require('@/assets/images/crops/millet.webp'),
+  sorghum: require('@/assets/images/crops/sorghum.webp'),
+  barley: require('@/assets/images/crops/barley.webp'),
+  chickpea: require('@/assets/images/crops/chickpea.webp'),
+  pigeon_pea: require('@/assets/images/crops/pigeon_pea.webp'),
+  moong: require('@/assets/images/crops/moong.webp'),
+  lentil: require('@/assets/images/crops/lentil.webp'),
+  pea: require('@/assets/images/crops/pea.webp'),
+  mustard: require('@/assets/images/crops/mustard.webp'),
+  soybean: require('@/assets/images/crops/soybean.webp'),
+  groundnut: require('@/assets/images/crops/groundnut.webp'),
+  sunflower: require('@/assets/images/crops/sunflower.webp'),
+  cotton: require('@/assets/images/crops/cotton.webp'),
+  sugarcane: require('@/assets/images/crops/sugarcane.webp'),
+  potato: require('@/assets/images/crops/potato.webp'),
+  onion: require('@/assets/images/crops/onion.webp'),
+  garlic: require('@/assets/images/crops/garlic.webp'),
+  tomato: require('@/assets/images/crops/tomato.webp'),
+  chilli: require('@/assets/images/crops/chilli.webp'),
+  brinjal: require('@/assets/images/crops/brinjal.webp'),
+  okra: require('@/assets/images/crops/okra.webp'),
+  cauliflower: require('@/assets/images/crops/cauliflower.webp'),
+  cabbage: require('@/assets/images/crops/cabbage.webp'),
+  cucumber: require('@/assets/images/crops/cucumber.webp'),
+  carrot: require('@/assets/images/crops/carrot.webp'),
+  watermelon: require('@/assets/images/crops/watermelon.webp'),
+  banana: require('@/assets/images/crops/banana.webp'),
+  mango: require('@/assets/images/crops/mango.webp'),
+  grapes: require('@/assets/images/crops/grapes.webp'),
+  pomegranate: require('@/assets/images/crops/pomegranate.webp'),
+};
