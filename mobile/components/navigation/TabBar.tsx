@@ -44,13 +44,13 @@ export function TabBar({
               onPress={() => open(name)}
               style={[styles.tab, isActive && styles.active]}
             >
+              <Text variant="tag" color={ink} numberOfLines={1} adjustsFontSizeToFit>
+                {label}
+              </Text>
               <View>
                 <Icon name={icon} size={24} color={ink} />
                 <Badge count={count} />
               </View>
-              <Text variant="tag" color={ink} numberOfLines={1} adjustsFontSizeToFit>
-                {label}
-              </Text>
             </Touchable>
           );
         })}
@@ -75,6 +75,8 @@ const styles = StyleSheet.create({
     padding: space.sm,
   },
   tab: {
+    // The label comes first, so that it is read before the count.
+    flexDirection: 'column-reverse',
     flex: 1,
     maxWidth: scale(80),
     minHeight: scale(60),

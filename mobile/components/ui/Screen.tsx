@@ -59,6 +59,7 @@ export function Screen({
             <View style={[column, styles.fill]}>{children}</View>
           ) : (
             <ScrollView
+              tabIndex={0}
               keyboardShouldPersistTaps="handled"
               refreshControl={refreshControl}
               contentContainerStyle={[column, styles.content, body === 'padded' && styles.padded]}

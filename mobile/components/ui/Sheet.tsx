@@ -87,7 +87,11 @@ export function Sheet({
             {body === 'fixed' ? (
               <View style={styles.fill}>{children}</View>
             ) : (
-              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+              <ScrollView
+                tabIndex={0}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.body}
+              >
                 {children}
               </ScrollView>
             )}
