@@ -113,6 +113,13 @@ CREATE TABLE "cash_collections" (
 	CONSTRAINT "cash_collections_amount" CHECK ("cash_collections"."amount_paise" > 0)
 );
 --> statement-breakpoint
+CREATE TABLE "unsent_codes" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"order_id" uuid NOT NULL,
+	"next_check_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "changes" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"kind" text NOT NULL,
@@ -304,6 +311,7 @@ CREATE TABLE "payments" (
 	CONSTRAINT "payments_purpose" CHECK ("payments"."purpose" in ('order', 'recharge')),
 	CONSTRAINT "payments_status" CHECK ("payments"."status" in ('pending', 'paid', 'failed', 'late')),
 	CONSTRAINT "payments_amount" CHECK ("payments"."amount_paise" > 0),
+	CONSTRAINT "payments_sheet" CHECK (("payments"."reference" is null) = ("payments"."sheet" is null)),
 	CONSTRAINT "payments_charge" CHECK (("payments"."status" in ('paid', 'late')) = ("payments"."charge_id" is not null)),
 	CONSTRAINT "payments_paid_in_full" CHECK ("payments"."status" <> 'paid' or "payments"."captured_paise" = "payments"."amount_paise"),
 	CONSTRAINT "payments_never_over_refunded" CHECK ("payments"."refunded_paise" between 0 and "payments"."captured_paise")
@@ -388,6 +396,7 @@ CREATE TABLE "stock_levels" (
 	"product_id" uuid PRIMARY KEY NOT NULL,
 	"on_hand" integer NOT NULL,
 	"held" integer DEFAULT 0 NOT NULL,
+	"is_low" boolean GENERATED ALWAYS AS (on_hand <= 10) STORED NOT NULL,
 	CONSTRAINT "stock_levels_never_oversold" CHECK ("stock_levels"."held" between 0 and "stock_levels"."on_hand")
 );
 --> statement-breakpoint
@@ -398,6 +407,7 @@ ALTER TABLE "carts" ADD CONSTRAINT "carts_user_id_users_id_fk" FOREIGN KEY ("use
 ALTER TABLE "cash_collections" ADD CONSTRAINT "cash_collections_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cash_collections" ADD CONSTRAINT "cash_collections_courier_id_users_id_fk" FOREIGN KEY ("courier_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cash_collections" ADD CONSTRAINT "cash_collections_received_by_id_users_id_fk" FOREIGN KEY ("received_by_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "unsent_codes" ADD CONSTRAINT "unsent_codes_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "changes" ADD CONSTRAINT "changes_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tax_documents" ADD CONSTRAINT "tax_documents_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -473,4 +483,5 @@ CREATE UNIQUE INDEX "reviews_one_each" ON "reviews" USING btree ("user_id","prod
 CREATE INDEX "reviews_by_product" ON "reviews" USING btree ("product_id","id");--> statement-breakpoint
 CREATE INDEX "search_terms_by_term" ON "search_terms" USING btree ("term" collate "C");--> statement-breakpoint
 CREATE INDEX "search_terms_by_start" ON "search_terms" USING btree ("start_key" collate "C");--> statement-breakpoint
-CREATE INDEX "search_terms_by_key" ON "search_terms" USING gin ("keys") WITH (fastupdate=false);
+CREATE INDEX "search_terms_by_key" ON "search_terms" USING gin ("keys") WITH (fastupdate=false);--> statement-breakpoint
+CREATE INDEX "stock_levels_low" ON "stock_levels" USING btree ("product_id") WHERE "stock_levels"."is_low";
