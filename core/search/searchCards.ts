@@ -5,6 +5,14 @@ import { orderOf, sortValue } from './order';
 import { parseQuery } from './query';
 import { tagsWanted, termsOf } from './terms';
 
+const knownTerms = new WeakMap<ProductCard, string[]>();
+
+function withTerms(card: ProductCard): { card: ProductCard; terms: string[] } {
+  const terms = knownTerms.get(card) ?? termsOf(card);
+  knownTerms.set(card, terms);
+  return { card, terms };
+}
+
 function passes(card: ProductCard, terms: string[], filters: ProductFilters): boolean {
   const { category, minPricePaise = 0, maxPricePaise = Infinity, minRating = 0 } = filters;
   return (
@@ -24,7 +32,7 @@ export function searchCards(
   const query = parseQuery(search.query ?? '');
   if (search.query && query.length === 0) return { items: [], corrections: [] };
 
-  const shelf = cards.map((card) => ({ card, terms: termsOf(card) }));
+  const shelf = cards.map(withTerms);
   const shopTerms = shelf.flatMap(({ terms }) => terms);
   const matches = withGuesses(matchWords(query, shopTerms), shopTerms);
   const { by, descending, closestFirst } = orderOf(search);
@@ -38,5 +46,6 @@ export function searchCards(
     .filter(({ tier }) => tier >= 0)
     .sort((a, b) => a.tier - b.tier || ascending(a.card, b.card) * (descending ? -1 : 1))
     .map(({ card }) => card);
-  return { items, corrections: matches.flatMap(({ corrections }) => corrections) };
+  const corrections = items.length > 0 ? matches.flatMap((match) => match.corrections) : [];
+  return { items, corrections };
 }
