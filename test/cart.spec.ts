@@ -1,0 +1,122 @@
+import { demoCoupons, demoProducts } from '@halbeej/dev-server/demo/landmarks';
+import type { Page } from '@playwright/test';
+import { expect, type JourneyServer, test } from './support/journey';
+import { newOffer } from './support/offers';
+import { newPerson, newPhone } from './support/people';
+import { newProduct } from './support/products';
+import { amountOf, button, buyerWithCart, idOf, shown, toast } from './support/shopping';
+
+const { seedAt150: seed, wheatSeed, pesticide, tractor } = demoProducts;
+
+async function signInByCode(page: Page, server: JourneyServer, phone: string) {
+  await page.getByRole('textbox', { name: 'Mobile number' }).fill(phone.slice(3));
+  await button(page, 'Send code').click();
+  const field = page.getByRole('textbox', { name: 'Code from the SMS' });
+  await field.waitFor();
+  await field.fill(server.sms.sentTo(phone)[0]!.variables.code!);
+}
+
+const addToCart = (page: Page) => button(page, /^Add to cart/).first().click();
+const openCart = (page: Page) => button(page, /^Cart/).click();
+
+test('acceptance 1: a guest taps Add to cart, signs in, and finds it in the cart', async ({ app, page, server }) => {
+  await app.open(`/product/${await idOf(server, seed)}`);
+  await addToCart(page);
+
+  await signInByCode(page, server, newPhone());
+  await page.getByRole('textbox', { name: 'Your name' }).fill('Sita Devi');
+  await button(page, 'Continue').click();
+
+  await openCart(page);
+  await expect(shown(page, seed.name.en)).toBeVisible();
+  await expect(amountOf(page, 'Subtotal')).toHaveText('₹150');
+});
+
+test('acceptance 2: three ₹150 packets cost ₹450, ₹49 for delivery, ₹499 in all', async ({ app, page, server }) => {
+  const buyer = await buyerWithCart(app, server);
+  await app.open(`/product/${await idOf(server, seed)}`);
+  await button(page, 'Increase quantity').last().dblclick();
+  await addToCart(page);
+
+  await openCart(page);
+  await expect(amountOf(page, 'Subtotal')).toHaveText('₹450');
+  await expect(amountOf(page, 'Delivery')).toHaveText('₹49');
+  await expect(amountOf(page, 'Total')).toHaveText('₹499');
+  await expect.poll(() => buyer.get('/cart')).toMatchObject({ totalPaise: 49_900 });
+});
+
+test('acceptance 3: delivery is ₹0 once the cart holds ₹600', async ({ app, page, server }) => {
+  await buyerWithCart(app, server, [seed, 3]);
+  await app.open('/cart');
+  await expect(shown(page, 'Add ₹49 more for free delivery')).toBeVisible();
+  await app.checkScreen('cart');
+
+  await button(page, 'Increase quantity').click();
+  await expect(amountOf(page, 'Subtotal')).toHaveText('₹600');
+  await expect(amountOf(page, 'Delivery')).toHaveText('₹0');
+
+  await button(page, `Remove ${seed.name.en}`).click();
+  await expect(shown(page, 'Your cart is empty')).toBeVisible();
+  await app.checkScreen('cart-empty');
+});
+
+test('what a guest tapped before backing out does not reach the next person', async ({ app, page, server }) => {
+  const next = await newPerson(server);
+  await app.open(`/product/${await idOf(server, seed)}`);
+  await addToCart(page);
+  await expect(button(page, 'Send code')).toBeVisible();
+  await page.goBack();
+
+  await openCart(page);
+  await button(page, 'Sign in').click();
+  await signInByCode(page, server, next.phone);
+  await expect(shown(page, 'Your cart is empty')).toBeVisible();
+});
+
+test('a coupon is refused with its reason, or applied however it is typed', async ({ app, page, server }) => {
+  await buyerWithCart(app, server, [seed, 4]);
+  await app.open('/cart');
+  const field = page.getByRole('textbox', { name: 'Coupon code' });
+
+  await field.fill(demoCoupons.organic.couponCode);
+  await button(page, 'Apply').click();
+  await expect(shown(page, 'This coupon is not for the items in your cart.')).toBeVisible();
+  await app.checkScreen('cart-coupon-refused');
+
+  await field.fill(' kisan 10 ');
+  await field.press('Enter');
+  await expect(shown(page, 'It takes ₹60 off.')).toBeVisible();
+  await expect(amountOf(page, 'Total')).toHaveText('₹540');
+  await app.checkScreen('cart-coupon');
+});
+
+test('a coupon that makes the order dearer says so, and can be removed', async ({ app, page, server }) => {
+  const buyer = await buyerWithCart(app, server);
+  const { id: productId } = await newProduct(server, { pricePaise: 52_000 });
+  await newOffer(server, { productIds: [productId], couponCode: 'FIVE', discountPct: 5 });
+  await buyer.put('/cart', { items: [{ productId, qty: 1 }], couponCode: 'FIVE' });
+  await app.open('/cart');
+
+  await expect(shown(page, /you pay ₹23 more with it/)).toBeVisible();
+  await expect(amountOf(page, 'Total')).toHaveText('₹543');
+  await app.checkScreen('cart-coupon-dearer');
+
+  await button(page, 'Remove coupon').click();
+  await expect(amountOf(page, 'Total')).toHaveText('₹520');
+});
+
+test('the cart shows what has sold out, and when cash cannot pay for it', async ({ app, page, server }) => {
+  const buyer = await buyerWithCart(app, server, [wheatSeed, 2], [pesticide, 1], [tractor, 1]);
+  await server.sql('update stock_levels set on_hand = held where product_id = $1', [await idOf(server, pesticide)]);
+  await app.open('/cart');
+
+  await expect(shown(page, 'Sold out')).toBeVisible();
+  await expect(shown(page, /Cash on delivery is for orders up to ₹5,000/)).toBeVisible();
+  await app.checkScreen('cart-sold-out');
+
+  await button(page, `Remove ${pesticide.name.en}`).click();
+  await expect.poll(() => buyer.get('/cart')).toMatchObject({ adjustments: [] });
+  await button(page, 'Checkout').click();
+  await expect(page.getByRole('radio', { name: /^Cash on delivery/ })).toBeDisabled();
+  await expect(page.getByRole('radio', { name: /^UPI/ })).toBeChecked();
+});

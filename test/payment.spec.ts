@@ -1,0 +1,82 @@
+import { demoProducts } from '@halbeej/dev-server/demo/landmarks';
+import { expect, type JourneyServer, test } from './support/journey';
+import type { Phone } from './support/phone';
+import { amountOf, button, buyerWithCart, shown, toast } from './support/shopping';
+
+/** Takes a ₹499 cart as far as the provider's sheet. */
+async function openSheet(app: Phone, server: JourneyServer) {
+  const { page } = app;
+  const buyer = await buyerWithCart(app, server, [demoProducts.seedAt150, 3]);
+  await app.open('/cart');
+  await button(page, 'Checkout').click();
+  await page.getByRole('radio', { name: /^UPI/ }).click();
+  await button(page, 'Place order').click();
+  await expect(page.getByRole('dialog')).toContainText('₹499 · UPI');
+
+  const [{ id }] = (await buyer.get('/orders')).items;
+  const { sheet } = await buyer.post(`/payments/${id}/sheet`);
+  return { buyer, reference: sheet.reference, readOrder: () => buyer.get(`/orders/${id}`) };
+}
+
+test('acceptance 6: a cancelled payment fails the order, keeps the cart and says so', async ({ app, page, server }) => {
+  const { buyer, readOrder } = await openSheet(app, server);
+  await app.checkScreen('payment-sheet');
+
+  await button(page, 'Cancel payment').click();
+  await expect(toast(page, 'Payment cancelled')).toBeVisible();
+  await expect(amountOf(page, 'Total')).toHaveText('₹499');
+  await app.checkScreen('checkout-payment-failed');
+  expect((await readOrder()).status).toBe('payment_failed');
+  expect((await buyer.get('/cart')).items).toMatchObject([{ qty: 3 }]);
+
+  await button(page, 'Place order').click();
+  await button(page, 'Make it fail').click();
+  await expect(toast(page, 'Payment failed')).toBeVisible();
+
+  await page.getByRole('radio', { name: /^Cash on delivery/ }).click();
+  await button(page, 'Place order').click();
+  await expect(shown(page, 'To pay on delivery')).toBeVisible();
+});
+
+test('a paid order that is cancelled shows its refund and reference', async ({ app, page, server }) => {
+  const { readOrder } = await openSheet(app, server);
+  await button(page, 'Pay').click();
+  await expect(shown(page, 'Paid')).toBeVisible();
+
+  await button(page, 'Cancel order').click();
+  await app.checkScreen('order-cancel');
+  await button(page, 'Yes, cancel it').click();
+
+  await expect(shown(page, 'Refunded')).toBeVisible();
+  const [{ reference }] = (await readOrder()).refunds;
+  await expect(shown(page, 'Refund of ₹499')).toBeVisible();
+  await expect(shown(page, `Reference: ${reference}`)).toBeVisible();
+  await app.checkScreen('order-refunded');
+});
+
+test('after a restart mid-payment the app checks, and finds the order paid', async ({ app, page, server }) => {
+  const { buyer, reference } = await openSheet(app, server);
+
+  await app.open('/');
+  await expect(shown(page, 'Checking your payment')).toBeVisible();
+  await app.checkScreen('payment-checking');
+  await server.payments.capture(reference);
+
+  await expect(shown(page, 'Paid')).toBeVisible();
+  expect((await buyer.get('/cart')).items).toEqual([]);
+});
+
+test('after a restart, a buyer who did not pay gets back to checkout', async ({ app, page, server }) => {
+  const { readOrder } = await openSheet(app, server);
+
+  await app.setLanguage('hi');
+  await app.open('/cart');
+  await button(page, 'पेमेंट देखें').click();
+  await expect(shown(page, 'आपका पेमेंट जाँच रहे हैं')).toBeVisible();
+  await app.checkScreen('payment-checking-hi');
+  await button(page, 'मैंने पेमेंट नहीं किया').click();
+
+  await expect(button(page, 'ऑर्डर करें')).toBeEnabled();
+  await expect(button(page, 'पेमेंट देखें')).toBeHidden();
+  expect((await readOrder()).status).toBe('payment_failed');
+});
