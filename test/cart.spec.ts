@@ -16,10 +16,17 @@ async function signInByCode(page: Page, server: JourneyServer, phone: string) {
   await field.fill(server.sms.sentTo(phone)[0]!.variables.code!);
 }
 
-const addToCart = (page: Page) => button(page, /^Add to cart/).first().click();
+const addToCart = (page: Page) =>
+  button(page, /^Add to cart/)
+    .first()
+    .click();
 const openCart = (page: Page) => button(page, /^Cart/).click();
 
-test('acceptance 1: a guest taps Add to cart, signs in, and finds it in the cart', async ({ app, page, server }) => {
+test('acceptance 1: a guest taps Add to cart, signs in, and finds it in the cart', async ({
+  app,
+  page,
+  server,
+}) => {
   await app.open(`/product/${await idOf(server, seed)}`);
   await addToCart(page);
 
@@ -32,7 +39,11 @@ test('acceptance 1: a guest taps Add to cart, signs in, and finds it in the cart
   await expect(amountOf(page, 'Subtotal')).toHaveText('₹150');
 });
 
-test('acceptance 2: three ₹150 packets cost ₹450, ₹49 for delivery, ₹499 in all', async ({ app, page, server }) => {
+test('acceptance 2: three ₹150 packets cost ₹450, ₹49 for delivery, ₹499 in all', async ({
+  app,
+  page,
+  server,
+}) => {
   const buyer = await buyerWithCart(app, server);
   await app.open(`/product/${await idOf(server, seed)}`);
   await button(page, 'Increase quantity').last().dblclick();
@@ -60,7 +71,11 @@ test('acceptance 3: delivery is ₹0 once the cart holds ₹600', async ({ app, 
   await app.checkScreen('cart-empty');
 });
 
-test('what a guest tapped before backing out does not reach the next person', async ({ app, page, server }) => {
+test('what a guest tapped before backing out does not reach the next person', async ({
+  app,
+  page,
+  server,
+}) => {
   const next = await newPerson(server);
   await app.open(`/product/${await idOf(server, seed)}`);
   await addToCart(page);
@@ -73,7 +88,11 @@ test('what a guest tapped before backing out does not reach the next person', as
   await expect(shown(page, 'Your cart is empty')).toBeVisible();
 });
 
-test('a coupon is refused with its reason, or applied however it is typed', async ({ app, page, server }) => {
+test('a coupon is refused with its reason, or applied however it is typed', async ({
+  app,
+  page,
+  server,
+}) => {
   await buyerWithCart(app, server, [seed, 4]);
   await app.open('/cart');
   const field = page.getByRole('textbox', { name: 'Coupon code' });
@@ -90,7 +109,11 @@ test('a coupon is refused with its reason, or applied however it is typed', asyn
   await app.checkScreen('cart-coupon');
 });
 
-test('a coupon that makes the order dearer says so, and can be removed', async ({ app, page, server }) => {
+test('a coupon that makes the order dearer says so, and can be removed', async ({
+  app,
+  page,
+  server,
+}) => {
   const buyer = await buyerWithCart(app, server);
   const { id: productId } = await newProduct(server, { pricePaise: 52_000 });
   await newOffer(server, { productIds: [productId], couponCode: 'FIVE', discountPct: 5 });
@@ -105,9 +128,15 @@ test('a coupon that makes the order dearer says so, and can be removed', async (
   await expect(amountOf(page, 'Total')).toHaveText('₹520');
 });
 
-test('the cart shows what has sold out, and when cash cannot pay for it', async ({ app, page, server }) => {
+test('the cart shows what has sold out, and when cash cannot pay for it', async ({
+  app,
+  page,
+  server,
+}) => {
   const buyer = await buyerWithCart(app, server, [wheatSeed, 2], [pesticide, 1], [tractor, 1]);
-  await server.sql('update stock_levels set on_hand = held where product_id = $1', [await idOf(server, pesticide)]);
+  await server.sql('update stock_levels set on_hand = held where product_id = $1', [
+    await idOf(server, pesticide),
+  ]);
   await app.open('/cart');
 
   await expect(shown(page, 'Sold out')).toBeVisible();

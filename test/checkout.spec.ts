@@ -5,11 +5,17 @@ import { amountOf, button, buyerWithCart, idOf, shown, toast } from './support/s
 
 const { seedAt150: seed, pesticide } = demoProducts;
 
-test('a returning farmer goes from a product card to a cash order in four taps', async ({ app, page, server }) => {
+test('a returning farmer goes from a product card to a cash order in four taps', async ({
+  app,
+  page,
+  server,
+}) => {
   const buyer = await buyerWithCart(app, server);
   await app.open('/categories');
 
-  await button(page, /^Add to cart/).first().click();
+  await button(page, /^Add to cart/)
+    .first()
+    .click();
   await page.getByRole('tab', { name: 'Cart, 1' }).click();
   await button(page, 'Checkout').click();
   await expect(shown(page, /Arrives/)).toBeVisible();
@@ -18,7 +24,9 @@ test('a returning farmer goes from a product card to a cash order in four taps',
 
   await expect(shown(page, /^Expected by/)).toBeVisible();
   await app.checkScreen('order-placed');
-  expect((await buyer.get('/orders')).items).toMatchObject([{ status: 'placed', paymentMethod: 'cod' }]);
+  expect((await buyer.get('/orders')).items).toMatchObject([
+    { status: 'placed', paymentMethod: 'cod' },
+  ]);
   await button(page, 'Back').click();
   await expect(shown(page, 'Your cart is empty')).toBeVisible();
 });
@@ -41,7 +49,7 @@ test('a cash order in Hindi, from the cart to the gate', async ({ app, page, ser
   await expect(shown(page, 'डिलीवरी पर देना है')).toBeVisible();
 
   const [{ id }] = (await buyer.get('/orders')).items;
-  await staff.post(`/staff/orders/${id}/courier`, { courierId: courier.id });
+  await staff.post('/staff/orders/courier', { ids: [id], courierId: courier.id });
   for (const status of ['confirmed', 'shipped', 'out_for_delivery']) {
     await staff.post(`/staff/orders/${id}/status`, { status });
   }
@@ -62,7 +70,11 @@ test('a cash order in Hindi, from the cart to the gate', async ({ app, page, ser
   await app.checkScreen('order-delivered-hi');
 });
 
-test('stock that ran short is confirmed before anything is ordered', async ({ app, page, server }) => {
+test('stock that ran short is confirmed before anything is ordered', async ({
+  app,
+  page,
+  server,
+}) => {
   const buyer = await buyerWithCart(app, server, [seed, 5], [pesticide, 1]);
   await app.open('/checkout');
   await expect(button(page, 'Place order')).toBeEnabled();
@@ -80,7 +92,11 @@ test('stock that ran short is confirmed before anything is ordered', async ({ ap
   expect((await buyer.get('/orders')).items).toMatchObject([{ totalPaise: 34_900 }]);
 });
 
-test('an order whose reply was lost is found after a restart, and the next one is new', async ({ app, page, server }) => {
+test('an order whose reply was lost is found after a restart, and the next one is new', async ({
+  app,
+  page,
+  server,
+}) => {
   const buyer = await buyerWithCart(app, server, [seed, 1]);
   const { items } = await buyer.get('/cart');
   await app.open('/checkout');
@@ -125,7 +141,8 @@ test('an order that never arrived is sent again', async ({ app, page, server }) 
 
 test('a PIN that the shop does not serve cannot be ordered to', async ({ app, page, server }) => {
   const staff = await newPerson(server, 'staff');
-  for (const { id } of (await staff.get('/staff/zones')).items) await staff.delete(`/staff/zones/${id}`);
+  for (const { id } of (await staff.get('/staff/zones')).items)
+    await staff.delete(`/staff/zones/${id}`);
   await staff.post('/staff/zones', { name: 'Punjab', prefixes: ['14'], days: 2 });
   await buyerWithCart(app, server, [seed, 1]);
   await app.open('/checkout');
@@ -134,7 +151,11 @@ test('a PIN that the shop does not serve cannot be ordered to', async ({ app, pa
   await expect(button(page, 'Place order')).toBeDisabled();
 });
 
-test('acceptance 11: offline, Home shows saved products and Place order is disabled', async ({ app, page, server }) => {
+test('acceptance 11: offline, Home shows saved products and Place order is disabled', async ({
+  app,
+  page,
+  server,
+}) => {
   await buyerWithCart(app, server, [seed, 3]);
   await app.open('/');
   const card = button(page, /^Add to cart/).first();
@@ -157,7 +178,10 @@ test('acceptance 11: offline, Home shows saved products and Place order is disab
   await expect(button(page, 'Place order')).toBeEnabled();
 });
 
-for (const [language, title] of [['en', 'Order details'], ['hi', 'ऑर्डर की जानकारी']] as const) {
+for (const [language, title] of [
+  ['en', 'Order details'],
+  ['hi', 'ऑर्डर की जानकारी'],
+] as const) {
   test(`past orders are listed and open (${language})`, async ({ app, page }) => {
     const buyer = await app.signIn('buyer');
     const [{ number }] = (await buyer.get('/orders')).items;

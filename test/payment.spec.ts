@@ -18,7 +18,11 @@ async function openSheet(app: Phone, server: JourneyServer) {
   return { buyer, reference: sheet.reference, readOrder: () => buyer.get(`/orders/${id}`) };
 }
 
-test('acceptance 6: a cancelled payment fails the order, keeps the cart and says so', async ({ app, page, server }) => {
+test('acceptance 6: a cancelled payment fails the order, keeps the cart and says so', async ({
+  app,
+  page,
+  server,
+}) => {
   const { buyer, readOrder } = await openSheet(app, server);
   await app.checkScreen('payment-sheet');
 
@@ -38,7 +42,11 @@ test('acceptance 6: a cancelled payment fails the order, keeps the cart and says
   await expect(shown(page, 'To pay on delivery')).toBeVisible();
 });
 
-test('a paid order that is cancelled shows its refund and reference', async ({ app, page, server }) => {
+test('a paid order that is cancelled shows its refund and reference', async ({
+  app,
+  page,
+  server,
+}) => {
   const { readOrder } = await openSheet(app, server);
   await button(page, 'Pay').click();
   await expect(shown(page, 'Paid')).toBeVisible();
@@ -54,7 +62,11 @@ test('a paid order that is cancelled shows its refund and reference', async ({ a
   await app.checkScreen('order-refunded');
 });
 
-test('after a restart mid-payment the app checks, and finds the order paid', async ({ app, page, server }) => {
+test('after a restart mid-payment the app checks, and finds the order paid', async ({
+  app,
+  page,
+  server,
+}) => {
   const { buyer, reference } = await openSheet(app, server);
 
   await app.open('/');
@@ -66,7 +78,11 @@ test('after a restart mid-payment the app checks, and finds the order paid', asy
   expect((await buyer.get('/cart')).items).toEqual([]);
 });
 
-test('after a restart, a buyer who did not pay gets back to checkout', async ({ app, page, server }) => {
+test('after a restart, a buyer who did not pay gets back to checkout', async ({
+  app,
+  page,
+  server,
+}) => {
   const { readOrder } = await openSheet(app, server);
 
   await app.setLanguage('hi');

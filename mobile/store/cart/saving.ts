@@ -3,7 +3,7 @@ import { applyEdits, type CartEdit } from '@halbeej/core/cart/edits';
 import type { AppThunk } from '..';
 import { cartApi } from '../endpoints/cart';
 import { listen } from '../listeners';
-import { asProblem } from '../problem';
+import { asProblem, type Problem } from '../problem';
 import { signedOut } from '../session';
 import { answered, edited, noticed, selectSavedCart, selectUnsaved } from './draft';
 
@@ -61,6 +61,13 @@ export function saveCoupon(code: string | null): AppThunk<Promise<Cart>> {
   return (dispatch, getState) => dispatch(save(selectUnsaved(getState()), code));
 }
 
+/** A refusal that names a product undoes only that edit, and the others are sent again. */
+function refusedAmong(edits: CartEdit[], { details }: Problem): CartEdit[] {
+  const { productId } = (details ?? {}) as { productId?: string };
+  const named = edits.filter(({ product }) => product.productId === productId);
+  return named.length > 0 ? named : edits;
+}
+
 // One run lasts from the first unsaved tap until none is left, so requests never overtake each other.
 listen({
   predicate: (_, now, before) =>
@@ -72,13 +79,14 @@ listen({
       if (await condition(edited.match, TAP_PAUSE_MS)) continue;
       const edits = selectUnsaved(getState());
       const outcome = await pause(dispatch(save(edits)).catch(asProblem));
-      dispatch(answered(edits));
 
       if ('code' in outcome) {
+        dispatch(answered(refusedAmong(edits, outcome)));
         dispatch(noticed({ kind: 'refused', problem: outcome }));
         dispatch(cartApi.util.invalidateTags(['Cart']));
         continue;
       }
+      dispatch(answered(edits));
       const cut = outcome.adjustments.find(({ productId }) =>
         edits.some(({ product }) => product.productId === productId),
       );
