@@ -10,6 +10,7 @@ export const savedVersions = {
   connection: 1,
   session: 1,
   attempts: 1,
+  recentSearches: 1,
   catalogue: 1,
   cart: 1,
   personal: 1,

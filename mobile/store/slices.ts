@@ -13,6 +13,7 @@ import { attempts } from './attempts';
 import { connection } from './connection';
 import { language } from './language';
 import { persisted } from './persisted';
+import { recentSearches } from './recentSearches';
 import { session, signedOut } from './session';
 import { shelfReducer } from './shelves';
 import { personalStorage } from './storage';
@@ -23,6 +24,7 @@ const fixedSlices = {
   connection: persisted('connection', AsyncStorage, connection.reducer, ['serverAheadMs']),
   session: persisted('session', personalStorage, session.reducer, ['user']),
   attempts: persisted('attempts', personalStorage, attempts.reducer, ['keys']),
+  recentSearches: persisted('recentSearches', personalStorage, recentSearches.reducer, ['queries']),
   shelves: combineReducers({
     catalogue: persisted('catalogue', AsyncStorage, shelfReducer('catalogue'), ['replies'], SECOND),
     cart: persisted('cart', personalStorage, shelfReducer('cart'), ['replies']),
