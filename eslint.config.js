@@ -28,6 +28,24 @@ export default defineConfig([
     },
   },
   {
+    files: app,
+    rules: {
+      'no-restricted-globals': ['error', { name: 'Intl', message: 'Hermes has only part of it.' }],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'MemberExpression[property.name=/^toLocale(Date|Time)?String$/]',
+          message: 'Hermes has only part of Intl. Use formatRupees or useDates.',
+        },
+        {
+          selector:
+            'ObjectExpression:has(> [key.name=pollingInterval]):not(:has(> [key.name=skipPollingIfUnfocused]))',
+          message: 'Add skipPollingIfUnfocused, so that polling rests in the background.',
+        },
+      ],
+    },
+  },
+  {
     files: ['**/*.{js,ts}'],
     ignores: app,
     extends: [js.configs.recommended, typescript.configs.recommended],
