@@ -8,6 +8,7 @@ export const fieldErrors = [
   'required',
   'bad_characters',
   'bad_phone',
+  'bad_helpline',
   'bad_pin',
   'bad_code',
   'bad_uic',

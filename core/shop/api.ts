@@ -13,7 +13,7 @@ function blankOr(
   return parsed((typed) => (typed.trim() ? parse(typed) : ''), error);
 }
 
-const Helpline = blankOr(parseHelpline, 'bad_phone');
+const Helpline = blankOr(parseHelpline, 'bad_helpline');
 
 /** A new shop fills these in as its papers arrive, so any of them may be blank. */
 export const ShopDetailsInput = z.object({

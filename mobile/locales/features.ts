@@ -29,5 +29,6 @@ export { search } from './search';
 export { settings } from './settings';
 export { spreadsheets } from './spreadsheets';
 export { staff } from './staff';
+export { team } from './team';
 export { tickets } from './tickets';
 export { uic } from './uic';

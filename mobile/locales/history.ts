@@ -1,3 +1,32 @@
 import { strings } from './strings';
 
-export const history = strings({ en: {}, hi: {} });
+export const history = strings({
+  en: {
+    all: 'All',
+    topics: { price: 'Prices', stock: 'Stock', order: 'Orders', role: 'Roles' },
+    kinds: { price: 'Price', mrp: 'MRP', stock: 'Stock', role: 'Role' },
+    change: '{{kind}}: {{before}} to {{after}}',
+    order: 'Order {{number}}',
+    deletedAccount: 'Deleted account',
+    noAuthor: 'Automatic, or a deleted account',
+    chooseProduct: 'Choose a product',
+    oneProduct: 'One product',
+    allProducts: 'Show all products',
+    emptyTitle: 'No changes here yet',
+    emptyHint: 'Changes to prices, stock, orders and roles are listed with who made them and when.',
+  },
+  hi: {
+    all: 'सभी',
+    topics: { price: 'दाम', stock: 'स्टॉक', order: 'ऑर्डर', role: 'टीम' },
+    kinds: { price: 'दाम', mrp: 'MRP', stock: 'स्टॉक', role: 'काम' },
+    change: '{{kind}}: {{before}} से {{after}}',
+    order: 'ऑर्डर {{number}}',
+    deletedAccount: 'हटाया गया खाता',
+    noAuthor: 'अपने आप, या हटाए गए खाते से',
+    chooseProduct: 'सामान चुनें',
+    oneProduct: 'एक सामान',
+    allProducts: 'सारा सामान दिखाएँ',
+    emptyTitle: 'यहाँ अभी कोई बदलाव नहीं',
+    emptyHint: 'दाम, स्टॉक, ऑर्डर और टीम में किसने, कब, क्या बदला, सब यहाँ दिखेगा।',
+  },
+});

@@ -2,7 +2,6 @@ import { strings } from './strings';
 
 export const invoices = strings({
   en: {
-    title: 'Invoices',
     titles: { invoice: 'Invoice {{number}}', credit_note: 'Credit note {{number}}' },
     pdf: 'PDF',
     notLoaded: 'The invoice did not load.',
@@ -20,7 +19,6 @@ export const invoices = strings({
     emptyHint: 'An order gets its invoice when you mark it shipped.',
   },
   hi: {
-    title: 'बिल',
     titles: { invoice: 'बिल {{number}}', credit_note: 'क्रेडिट नोट {{number}}' },
     pdf: 'PDF',
     notLoaded: 'बिल नहीं खुल पाया।',

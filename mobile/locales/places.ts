@@ -8,7 +8,6 @@ export const places = strings({
     pin: 'Your PIN code',
     changePin: 'Change PIN code',
     zones: {
-      title: 'Delivery zones',
       add: 'Add a zone',
       addHint: 'PIN codes that you serve, and how long delivery takes',
       edit: 'Edit zone',
@@ -17,6 +16,7 @@ export const places = strings({
       emptyTitle: 'Delivering everywhere',
       emptyHint: 'With no zones, any PIN in India can order and is promised {{days}} days.',
       name: 'Zone name',
+      pins: 'PINs start with',
       prefixes: 'PINs starting with',
       prefixesHint: 'Separate them with commas. 261 covers 261001 to 261999.',
       badPrefix: '“{{typed}}” is not the start of a PIN. Use 1 to 6 digits, with commas between.',
@@ -37,7 +37,6 @@ export const places = strings({
     pin: 'आपका पिन कोड',
     changePin: 'पिन कोड बदलें',
     zones: {
-      title: 'डिलीवरी के इलाके',
       add: 'इलाका जोड़ें',
       addHint: 'किन पिन कोड पर, कितने दिन में डिलीवरी होगी',
       edit: 'इलाका बदलें',
@@ -46,6 +45,7 @@ export const places = strings({
       emptyTitle: 'हर जगह डिलीवरी चालू है',
       emptyHint: 'कोई इलाका न हो तो भारत के हर पिन कोड से ऑर्डर होता है और {{days}} दिन बताए जाते हैं।',
       name: 'इलाके का नाम',
+      pins: 'शुरू के अंक',
       prefixes: 'पिन के शुरू के अंक',
       prefixesHint: 'बीच में कॉमा लगाएँ। 261 में 261001 से 261999 तक आते हैं।',
       badPrefix: '“{{typed}}” से पिन कोड शुरू नहीं होता। 1 से 6 अंक लिखें और बीच में कॉमा लगाएँ।',

@@ -1,10 +1,10 @@
 import { placeRoutes } from '@halbeej/core/places/api';
-import { api, read, write } from '../api';
+import { api, read, readPages, write } from '../api';
 
 export const {
   useDeliveryEstimateQuery,
   usePinQuery,
-  useZonesQuery,
+  useZonesInfiniteQuery,
   useAddZoneMutation,
   useEditZoneMutation,
   useRemoveZoneMutation,
@@ -12,7 +12,7 @@ export const {
   endpoints: (build) => ({
     deliveryEstimate: read(build, placeRoutes.estimate, { providesTags: ['Shop'] }),
     pin: read(build, placeRoutes.pin),
-    zones: read(build, placeRoutes.zones, { providesTags: ['Shop'] }),
+    zones: readPages(build, placeRoutes.zones, { providesTags: ['Shop'] }),
     addZone: write(build, placeRoutes.addZone, { invalidatesTags: ['Shop'] }),
     editZone: write(build, placeRoutes.editZone, { invalidatesTags: ['Shop'] }),
     removeZone: write(build, placeRoutes.removeZone, { invalidatesTags: ['Shop'] }),

@@ -1,9 +1,9 @@
 import { teamRoutes } from '@halbeej/core/team/api';
-import { api, read, write } from '../api';
+import { api, readPages, write } from '../api';
 
-export const { useTeamQuery, useSetRoleMutation } = api.injectEndpoints({
+export const { useTeamInfiniteQuery, useSetRoleMutation } = api.injectEndpoints({
   endpoints: (build) => ({
-    team: read(build, teamRoutes.list, { providesTags: ['Team'] }),
+    team: readPages(build, teamRoutes.list, { providesTags: ['Team'] }),
     setRole: write(build, teamRoutes.setRole, { invalidatesTags: ['Team', 'History', 'Me'] }),
   }),
 });

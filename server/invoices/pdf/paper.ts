@@ -1,5 +1,6 @@
+import { readFileSync } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
-import { openSync } from 'fontkit';
+import { create } from 'fontkit';
 import PDFDocument from 'pdfkit';
 import { serverFile } from '../../files';
 
@@ -29,7 +30,7 @@ const styles = {
 
 /** Parsed once: that takes longer than drawing. pdfkit accepts a parsed font, though its types lag. */
 function parseFont(file: string): PDFKit.Mixins.PDFFontSource {
-  return openSync(serverFile('assets', 'fonts', file)) as unknown as Buffer;
+  return create(readFileSync(serverFile('assets', 'fonts', file))) as unknown as Buffer;
 }
 
 const fonts = { regular: parseFont('Mukta-Regular.ttf'), bold: parseFont('Mukta-Bold.ttf') };

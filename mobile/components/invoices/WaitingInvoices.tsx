@@ -1,0 +1,37 @@
+import type { WaitingInvoices as Waiting } from '@halbeej/core/invoices/api';
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { PanelRow } from '@/components/dashboard/PanelRow';
+import { Card } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
+import { useLocale } from '@/hooks/useLocale';
+
+export function WaitingInvoices({ orders, lacksSeller, products }: Waiting): ReactNode {
+  const { t, local } = useLocale();
+  const router = useRouter();
+  if (!lacksSeller && products.length === 0)
+    return <Notice tone="blue" text={t('invoices.issuing')} />;
+  return (
+    <Card variant="gold">
+      <Notice tone="amber" text={t('invoices.waiting', { count: orders })} />
+      <View>
+        {lacksSeller && (
+          <PanelRow
+            title={t('invoices.sellerTitle')}
+            hint={t('invoices.sellerHint')}
+            onPress={() => router.push('/staff/settings')}
+          />
+        )}
+        {products.map(({ id, name, packSize, orders: count }) => (
+          <PanelRow
+            key={id}
+            title={[local(name), packSize].filter(Boolean).join(', ')}
+            hint={t('invoices.productHint', { count })}
+            onPress={() => router.dismissTo(`/staff/products?flag=no_gst&edit=${id}`)}
+          />
+        ))}
+      </View>
+    </Card>
+  );
+}
