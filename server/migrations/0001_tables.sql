@@ -392,6 +392,13 @@ CREATE TABLE "sms_days" (
 	"sent" integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "import_progress" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"stage" text NOT NULL,
+	"done" integer NOT NULL,
+	"total" integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "stock_levels" (
 	"product_id" uuid PRIMARY KEY NOT NULL,
 	"on_hand" integer NOT NULL,
@@ -431,6 +438,7 @@ ALTER TABLE "zone_prefixes" ADD CONSTRAINT "zone_prefixes_zone_id_zones_id_fk" F
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "import_progress" ADD CONSTRAINT "import_progress_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stock_levels" ADD CONSTRAINT "stock_levels_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_team" ON "users" USING btree ("role") WHERE "users"."role" <> 'buyer';--> statement-breakpoint
