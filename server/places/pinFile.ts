@@ -28,13 +28,23 @@ function columnKey(heading: string): string {
   return bare(heading).replace(/(?:name|code)$/, '');
 }
 
-function placesOfColumns(record: string[]): number[] | undefined {
-  const places = columns.map((column) => record.map(columnKey).indexOf(columnKey(column)));
-  return places.includes(-1) ? undefined : places;
+interface Header {
+  width: number;
+  /** Where each of our columns is. */
+  places: number[];
 }
 
-function toOffice(cells: (string | undefined)[], line: number): Office {
+function asHeader(record: string[]): Header | undefined {
+  const places = columns.map((column) => record.map(columnKey).indexOf(columnKey(column)));
+  return places.includes(-1) ? undefined : { width: record.length, places };
+}
+
+function toOffice(record: string[], { width, places }: Header, line: number): Office {
   const fault = (cause: string): Error => new PinFileError(`Line ${line}: ${cause}`);
+  if (record.slice(width).some(Boolean)) {
+    throw fault('too many cells. A name with a comma, semicolon or tab needs quotes around it.');
+  }
+  const cells = places.map((place) => record[place]);
   if (cells.includes(undefined)) throw fault('the row is cut short.');
   if (!isStorable(cells.join()) || cells.join().includes('\uFFFD')) {
     throw fault('the text is garbled. Save the file as "CSV UTF-8".');
@@ -49,16 +59,14 @@ function toOffice(cells: (string | undefined)[], line: number): Office {
 
 async function officesIn(rows: Rows): Promise<Office[]> {
   const offices: Office[] = [];
-  let places: number[] | undefined;
+  let header: Header | undefined;
   for await (const { record, info } of rows) {
-    if (places) {
-      const cells = places.map((place) => record[place]);
-      offices.push(toOffice(cells, info.lines));
-    } else if (info.lines > MAX_LINES_ABOVE_HEADER) throw lacksColumns();
-    places ??= placesOfColumns(record);
+    if (header) offices.push(toOffice(record, header, info.lines));
+    else if (info.lines > MAX_LINES_ABOVE_HEADER) throw lacksColumns();
+    else header = asHeader(record);
     if (offices.length > MAX_OFFICES) throw new PinFileError('The file has over a million rows.');
   }
-  if (!places) throw lacksColumns();
+  if (!header) throw lacksColumns();
   if (offices.length === 0) throw new PinFileError('The file lists no post offices.');
   return offices;
 }
