@@ -1,20 +1,13 @@
 import { demoCoupons, demoProducts } from '@halbeej/dev-server/demo/landmarks';
 import type { Page } from '@playwright/test';
-import { expect, type JourneyServer, test } from './support/journey';
+import { expect, test } from './support/journey';
 import { newOffer } from './support/offers';
 import { newPerson, newPhone } from './support/people';
 import { newProduct } from './support/products';
-import { amountOf, button, buyerWithCart, idOf, shown, toast } from './support/shopping';
+import { amountOf, button, buyerWithCart, idOf, shown } from './support/shopping';
+import { signInBySms } from './support/signInSteps';
 
 const { seedAt150: seed, wheatSeed, pesticide, tractor } = demoProducts;
-
-async function signInByCode(page: Page, server: JourneyServer, phone: string) {
-  await page.getByRole('textbox', { name: 'Mobile number' }).fill(phone.slice(3));
-  await button(page, 'Send code').click();
-  const field = page.getByRole('textbox', { name: 'Code from the SMS' });
-  await field.waitFor();
-  await field.fill(server.sms.sentTo(phone)[0]!.variables.code!);
-}
 
 const addToCart = (page: Page) =>
   button(page, /^Add to cart/)
@@ -30,9 +23,7 @@ test('acceptance 1: a guest taps Add to cart, signs in, and finds it in the cart
   await app.open(`/product/${await idOf(server, seed)}`);
   await addToCart(page);
 
-  await signInByCode(page, server, newPhone());
-  await page.getByRole('textbox', { name: 'Your name' }).fill('Sita Devi');
-  await button(page, 'Continue').click();
+  await signInBySms(page, server, newPhone(), 'Sita Devi');
 
   await openCart(page);
   await expect(shown(page, seed.name.en)).toBeVisible();
@@ -84,7 +75,7 @@ test('what a guest tapped before backing out does not reach the next person', as
 
   await openCart(page);
   await button(page, 'Sign in').click();
-  await signInByCode(page, server, next.phone);
+  await signInBySms(page, server, next.phone);
   await expect(shown(page, 'Your cart is empty')).toBeVisible();
 });
 

@@ -1,4 +1,5 @@
 import { type CartLine, MAX_QTY } from '@halbeej/core/cart/api';
+import { packSizeIn } from '@halbeej/core/catalogue/packSize';
 import { formatRupees } from '@halbeej/core/values/money';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -17,11 +18,14 @@ import { setQuantity } from '@/store/cart/changes';
 import { CartStepper } from './CartStepper';
 
 export function CartLineCard({ line }: { line: CartLine }): ReactNode {
-  const { t, local } = useLocale();
+  const { t, local, language } = useLocale();
   const dispatch = useAppDispatch();
   const { productId, qty, stock, packSize, salePricePaise, mrpPaise } = line;
   const name = local(line.name);
-  const facts = [packSize, qty > 1 && t('cart.each', { price: formatRupees(salePricePaise) })];
+  const facts = [
+    packSizeIn(packSize, language),
+    qty > 1 && t('cart.each', { price: formatRupees(salePricePaise) }),
+  ];
 
   return (
     <Card style={styles.card}>

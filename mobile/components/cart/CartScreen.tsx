@@ -9,6 +9,7 @@ import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { useCart } from '@/hooks/useCart';
 import { useLocale } from '@/hooks/useLocale';
+import { useAddressesQuery } from '@/store/endpoints/addresses';
 import { CartLineCard } from './CartLineCard';
 import { CashLimitNotice } from './CashLimitNotice';
 import { Coupon } from './Coupon';
@@ -19,6 +20,8 @@ export function CartScreen(): ReactNode {
   const { t } = useLocale();
   const query = useCart();
   const cart = query.currentData;
+  // Read ahead, so that checkout opens ready on a slow link.
+  useAddressesQuery();
 
   const footer = cart && cart.items.length > 0 && (
     <ActionBar

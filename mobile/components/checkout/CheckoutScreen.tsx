@@ -1,5 +1,5 @@
 import type { PricedCart } from '@halbeej/core/cart/api';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { AddressBox } from '@/components/addresses/AddressBox';
 import { CashLimitNotice } from '@/components/cart/CashLimitNotice';
 import { EmptyCart } from '@/components/cart/EmptyCart';
@@ -25,12 +25,15 @@ import { usePlaceOrder } from './usePlaceOrder';
 
 export function CheckoutScreen(): ReactNode {
   const { t } = useLocale();
+  const dispatch = useAppDispatch();
   const query = useCart();
   const cart = query.currentData;
   const choices = useOrderChoices(cart);
   const { step } = useAppSelector(selectCheckout);
   const { place, problem, change, dismiss } = usePlaceOrder();
   const { choice, request } = choices;
+
+  useEffect(() => () => void dispatch(checkoutChanged({ paymentFailed: false })), [dispatch]);
 
   const footer = cart && cart.items.length > 0 && (
     <ActionBar

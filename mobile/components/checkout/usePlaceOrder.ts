@@ -1,5 +1,5 @@
 import { Cart } from '@halbeej/core/cart/api';
-import { router } from 'expo-router';
+import { type Href, router, useNavigation } from 'expo-router';
 import { useState } from 'react';
 import { usePayForOrder } from '@/components/payments/useOrderPayment';
 import { useToast } from '@/components/ui/Toast';
@@ -36,11 +36,16 @@ interface Placing {
 export function usePlaceOrder(): Placing {
   const { t } = useLocale();
   const store = useAppStore();
+  const navigation = useNavigation();
   const toast = useToast();
   const withKey = useIdempotencyKey(ORDER_PURPOSE);
   const payFor = usePayForOrder();
   const [placeOrder] = usePlaceOrderMutation();
   const [setback, setSetback] = useState<Pick<Placing, 'problem' | 'change'>>({});
+
+  // The buyer may have left checkout while a slow reply was on its way.
+  const moveOnTo = (href: Href): void =>
+    navigation.isFocused() ? router.replace(href) : router.push(href);
 
   async function send({ choice, ...rest }: OrderRequest): Promise<void> {
     const body = { ...rest, paymentMethod: choice === 'cod' ? choice : ('online' as const) };
@@ -53,7 +58,7 @@ export function usePlaceOrder(): Placing {
     const mustPay = choice !== 'cod' && order.status === 'pending_payment';
     if (mustPay) store.dispatch(checkoutChanged({ step: 'paying', choice }));
     if (order.status === 'placed') toast(t('orders.placed'));
-    router.replace(orderHref(order));
+    moveOnTo(orderHref(order));
     if (mustPay) await payFor(order.id, choice);
   }
 
@@ -64,7 +69,7 @@ export function usePlaceOrder(): Placing {
       setSetback({ change: { request, cart } });
     } else if (problem.code === 'earlier_order_paid' || problem.code === 'idempotency_key_reused') {
       toast(t('checkout.earlierOrder'));
-      router.replace('/orders');
+      moveOnTo('/orders');
     } else {
       setSetback({ problem });
     }

@@ -7,8 +7,12 @@ import { useDates } from '@/hooks/useDates';
 import { useLocale } from '@/hooks/useLocale';
 import { useNow } from '@/hooks/useNow';
 
+interface Props {
+  order: Pick<Order, 'status' | 'etaDate' | 'events'>;
+}
+
 /** When an order is expected, or when it came. Nothing for one that is not coming. */
-export function ArrivalLine({ order: { status, etaDate, events } }: { order: Order }): ReactNode {
+export function ArrivalLine({ order: { status, etaDate, events } }: Props): ReactNode {
   const { t } = useLocale();
   const dates = useDates();
   const isLate = etaDate < istDate(useNow());

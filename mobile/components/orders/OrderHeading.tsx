@@ -7,7 +7,11 @@ import { useDates } from '@/hooks/useDates';
 import { useLocale } from '@/hooks/useLocale';
 import { OrderStatusPill } from './OrderStatusPill';
 
-export function OrderHeading({ order }: { order: Order }): ReactNode {
+interface Props {
+  order: Pick<Order, 'number' | 'createdAt' | 'status'>;
+}
+
+export function OrderHeading({ order }: Props): ReactNode {
   const { t } = useLocale();
   const dates = useDates();
   return (

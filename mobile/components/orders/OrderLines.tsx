@@ -1,3 +1,4 @@
+import { packSizeIn } from '@halbeej/core/catalogue/packSize';
 import type { OrderLine } from '@halbeej/core/orders/api';
 import { formatRupees } from '@halbeej/core/values/money';
 import type { ReactNode } from 'react';
@@ -43,9 +44,12 @@ export function OrderLines<Line extends ShownLine>({
 }
 
 function LineRow({ line }: { line: ShownLine }): ReactNode {
-  const { t, local } = useLocale();
+  const { t, local, language } = useLocale();
   const { image, name, packSize, qty, salePricePaise, lotNumber } = line;
-  const facts = [packSize, qty > 0 && `${qty} × ${formatRupees(salePricePaise)}`];
+  const facts = [
+    packSizeIn(packSize, language),
+    qty > 0 && `${qty} × ${formatRupees(salePricePaise)}`,
+  ];
   return (
     <Row gap="md">
       <Picture path={image} style={styles.picture} />

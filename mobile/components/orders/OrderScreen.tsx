@@ -1,16 +1,13 @@
 import type { Order } from '@halbeej/core/orders/api';
-import { SECOND } from '@halbeej/core/values/time';
-import { useIsFocused } from '@react-navigation/native';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { AddressText } from '@/components/addresses/AddressText';
 import { InvoiceLinks } from '@/components/invoices/InvoiceLinks';
+import { ReviewLink } from '@/components/reviews/ReviewLink';
 import { Card } from '@/components/ui/Card';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
-import { useFreshOnFocus } from '@/hooks/useFreshOnFocus';
 import { useLocale } from '@/hooks/useLocale';
-import { useOrderQuery } from '@/store/endpoints/orders';
 import { ArrivalLine } from './ArrivalLine';
 import { CancelOrder } from './CancelOrder';
 import { Handover } from './Handover';
@@ -20,15 +17,11 @@ import { OrderPayment } from './OrderPayment';
 import { OrderSection } from './OrderSection';
 import { OrderSummary } from './OrderSummary';
 import { OrderTimeline } from './OrderTimeline';
-
-const REFRESH_EVERY = 10 * SECOND;
+import { useLiveOrder } from './useOrders';
 
 export function OrderScreen({ id }: { id: string }): ReactNode {
   const { t } = useLocale();
-  const pollingInterval = useIsFocused() ? REFRESH_EVERY : 0;
-  const query = useFreshOnFocus(
-    useOrderQuery({ params: { id } }, { pollingInterval, skipPollingIfUnfocused: true }),
-  );
+  const query = useLiveOrder(id);
   return (
     <Screen title={t('orders.detailTitle')} query={query}>
       <QueryState query={query}>{(order) => <Details order={order} />}</QueryState>
@@ -52,6 +45,11 @@ function Details({ order }: { order: Order }): ReactNode {
         <OrderLines
           items={order.items}
           onOpen={({ productId }) => router.push(`/product/${productId}`)}
+          below={({ productId: id, name, image }) =>
+            order.status === 'delivered' && (
+              <ReviewLink product={{ id, name, image }} orderId={order.id} />
+            )
+          }
         />
       </OrderSection>
       <OrderSection title={t('orders.payment')}>

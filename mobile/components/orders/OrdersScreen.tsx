@@ -3,14 +3,13 @@ import type { ReactNode } from 'react';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
-import { useFreshOnFocus } from '@/hooks/useFreshOnFocus';
 import { useLocale } from '@/hooks/useLocale';
-import { useOrdersInfiniteQuery } from '@/store/endpoints/orders';
 import { OrderCard } from './OrderCard';
+import { useOrders } from './useOrders';
 
 export function OrdersScreen(): ReactNode {
   const { t } = useLocale();
-  const query = useFreshOnFocus(useOrdersInfiniteQuery({ query: { limit: 10 } }));
+  const query = useOrders();
   return (
     <Screen title={t('orders.title')} query={query} body="fixed">
       <PagedList
@@ -22,7 +21,7 @@ export function OrdersScreen(): ReactNode {
             icon="cube-outline"
             title={t('orders.emptyTitle')}
             hint={t('orders.emptyHint')}
-            action={{ label: t('cart.browse'), onPress: () => router.navigate('/categories') }}
+            action={{ label: t('cart.browse'), onPress: () => router.dismissTo('/categories') }}
           />
         }
       />
