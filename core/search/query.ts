@@ -1,6 +1,7 @@
 import { fillers } from './glossary';
 import { meaningsOf, namesStarting, namesWith } from './meanings';
 import { isNumber, wordsOf } from './split';
+import { tag } from './terms';
 import { oncePerWord, slipKeys, toWord, type Word } from './word';
 
 export interface QueryWord {
@@ -49,9 +50,10 @@ export function halvesOf({ text }: Word): [string, string][] {
 }
 
 const keysOfMeanings = oncePerWord((word) =>
-  meaningsOf(word).flatMap(({ phrases }) =>
-    phrases.flat().flatMap(({ base, soundKeys }) => [base, ...soundKeys]),
-  ),
+  meaningsOf(word).flatMap(({ phrases, crop }) => [
+    ...phrases.flat().flatMap(({ base, soundKeys }) => [base, ...soundKeys]),
+    ...(crop ? [tag('crop', crop)] : []),
+  ]),
 );
 
 /** Which of the shop's words to fetch, so that a query is never compared with them all. */

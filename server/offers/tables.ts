@@ -86,7 +86,7 @@ export const shelfPrices = pgTable(
     primaryKey({ name: 'shelf_prices_pk', columns: [t.productId, t.validUntil] }),
     index('shelf_prices_by_price').on(t.category, t.salePricePaise, t.productId),
     index('shelf_prices_by_rating').on(t.category, t.rating, t.productId),
-    index('shelf_prices_by_age').on(t.category, t.productId),
+    index('shelf_prices_by_age').on(t.category, t.productId.desc().nullsLast()),
     index('shelf_prices_by_term').using('gin', t.terms).with(shortPendingList),
     index('shelf_prices_deals')
       .on(t.dealEndsAt, t.productId)

@@ -5,12 +5,11 @@ import { type SQL, sql } from 'drizzle-orm';
 import { products } from '../catalogue/tables';
 import { newId } from '../platform/columns';
 import type { Tx } from '../platform/database';
+import { storedTerm } from './aisles';
 import { type ProductCounts, searchTerms } from './tables';
 import { addCounts } from './vocabulary';
 
 type Changes = Map<string, ProductCounts>;
-
-const isEmpty = (counts: ProductCounts): boolean => Object.keys(counts).length === 0;
 
 function keysOf(term: string): { keys: string[]; start_key: string | null } {
   if (isTag(term)) return { keys: [term], start_key: null };
@@ -19,7 +18,7 @@ function keysOf(term: string): { keys: string[]; start_key: string | null } {
 }
 
 async function recount(tx: Tx, changes: Changes, brands: Map<string, string>): Promise<void> {
-  const changed = [...changes].filter(([, counts]) => !isEmpty(counts));
+  const changed = [...changes].filter(([, counts]) => Object.values(counts).some((by) => by !== 0));
   if (changed.length === 0) return;
   const unlocked = await tx
     .select({ id: searchTerms.id, term: searchTerms.term, counts: searchTerms.counts })
@@ -29,24 +28,25 @@ async function recount(tx: Tx, changes: Changes, brands: Map<string, string>): P
   const stored = new Map(unlocked.map((row) => [row.term, row]));
 
   const rows = changed.map(([term, change]) => {
-    const { id = newId(), counts } = stored.get(term) ?? {};
-    return {
-      id,
-      term,
-      counts: addCounts(counts, change),
-      brand: brands.get(term),
-      ...keysOf(term),
-    };
+    const { id, counts } = stored.get(term) ?? {};
+    const row = { id, counts: addCounts(counts, change), brand: brands.get(term) };
+    return id ? row : { ...row, id: newId(), term, ...keysOf(term) };
   });
   await tx.execute(sql`
     with recounted as (
-      select * from jsonb_populate_recordset(null::search_terms, ${JSON.stringify(rows)})
+      select * from jsonb_to_recordset(${JSON.stringify(rows)})
+      as recounted(id uuid, counts jsonb, brand text, term text, start_key text, keys text[])
     ), unused as (
       delete from search_terms where id = any(array(select id from recounted where counts = '{}'))
+    ), known as (
+      update search_terms
+      set counts = recounted.counts, brand = coalesce(recounted.brand, search_terms.brand)
+      from recounted where recounted.id = search_terms.id and recounted.counts <> '{}'
+    ), added as (
+      insert into search_terms (id, term, counts, brand, start_key)
+      select id, term, counts, brand, start_key from recounted where term is not null
     )
-    insert into search_terms select * from recounted where counts <> '{}'
-    on conflict (id) do update
-    set counts = excluded.counts, brand = coalesce(excluded.brand, search_terms.brand)`);
+    insert into search_keys (term_id, keys) select id, keys from recounted where term is not null`);
 }
 
 /**
@@ -57,14 +57,16 @@ export async function indexProducts(tx: Tx, productIds: string[]): Promise<SQL> 
   const ids = sql`${sql.param(productIds)}::uuid[]`;
   const changes: Changes = new Map();
   const count = (term: string, category: Category, by: number): void => {
-    changes.set(term, addCounts(changes.get(term), { [category]: by }));
+    const counts = changes.get(term) ?? {};
+    counts[category] = (counts[category] ?? 0) + by;
+    changes.set(term, counts);
   };
 
   const before = await tx.execute<{ term: string; category: Category; uses: number }>(sql`
-    select term, category, count(*)::int as uses
-    from shelf_prices, unnest(tsvector_to_array(terms)) term
+    select substr(stored, 2) as term, category, count(*)::int as uses
+    from shelf_prices, unnest(tsvector_to_array(terms)) stored
     where product_id = any(${ids}) and valid_until = 'infinity'
-    group by term, category`);
+    group by stored, category`);
   for (const { term, category, uses } of before.rows) count(term, category, -uses);
 
   const { id, category, name, brand, packSize, suitableCrops, activeIngredient } = products;
@@ -75,7 +77,7 @@ export async function indexProducts(tx: Tx, productIds: string[]): Promise<SQL> 
   const indexed = onSale.map((product) => {
     const terms = termsOf(product);
     for (const term of terms) count(term, product.category, 1);
-    return { id: product.id, terms };
+    return { id: product.id, terms: terms.map((term) => storedTerm(product.category, term)) };
   });
 
   await recount(tx, changes, new Map(onSale.map((it) => [tag('brand', it.brand), it.brand])));

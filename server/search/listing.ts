@@ -18,9 +18,8 @@ export async function listProducts(
   const { minPricePaise: minPrice = 0, maxPricePaise: maxPrice = MAX_PAISE } = search;
   const { minRating = 0, limit } = search;
   const { by, descending } = orderOf(search);
-  const hasOtherRange =
-    (by !== 'price' && (minPrice > 0 || maxPrice < MAX_PAISE)) ||
-    (by !== 'rating' && minRating > 0);
+  const isSet = { price: minPrice > 0 || maxPrice < MAX_PAISE, rating: minRating > 0 };
+  const otherRange = (['price', 'rating'] as const).find((it) => it !== by && isSet[it]) ?? null;
   const top = { value: by === 'price' ? maxPrice : 5, id: MAX };
   const start = descending ? top : { value: minPrice, id: NIL };
   const position = search.cursor ? readCursor(search.cursor) : { tier: 0, ...start };
@@ -28,14 +27,14 @@ export async function listProducts(
   const { tiers, corrections } = await planSearch(shop.pool, search);
   const filters = { now: shop.now(), minPrice, maxPrice, minRating };
   const found: (CardRow & { tier: number })[] = [];
-  for (const [tier, where] of tiers.entries()) {
+  for (const [tier, aisles] of tiers.entries()) {
     if (found.length > limit) break;
-    if (tier < position.tier || where.crowded.length + where.sparse.length === 0) continue;
+    if (tier < position.tier || aisles.length === 0) continue;
     const { value: afterValue, id: afterId } = tier === position.tier ? position : start;
     const cards = await readShelf(
       shop.db,
-      { by, descending, hasOtherRange, hasTerms: where.terms !== '' },
-      { ...where, ...filters, afterValue, afterId, rows: limit + 1 - found.length },
+      { by, descending, otherRange, hasTerms: aisles.some(({ wanted }) => wanted) },
+      { ...filters, aisles, afterValue, afterId, rows: limit + 1 - found.length },
     );
     found.push(...cards.map((card) => Object.assign(card, { tier })));
   }

@@ -1,6 +1,5 @@
 import type { Category } from '@halbeej/core/catalogue/categories';
 import type { Order } from '@halbeej/core/search/order';
-import { tag } from '@halbeej/core/search/terms';
 import { type SQL, sql } from 'drizzle-orm';
 import { type CardRow, pricedAt, selectCards } from '../catalogue/cards';
 import { type Db, prepared } from '../platform/database';
@@ -8,18 +7,22 @@ import { type Db, prepared } from '../platform/database';
 /** What decides a statement's text. Each shape is prepared once. */
 export interface Shape extends Pick<Order, 'by' | 'descending'> {
   hasTerms: boolean;
-  /** A price or rating filter on a column other than the one that is sorted by. */
-  hasOtherRange: boolean;
+  /** A filter on a column other than the one that is sorted by. */
+  otherRange: 'price' | 'rating' | null;
 }
 
-export type Values = {
+/** One category's part of a search. */
+export interface Aisle {
+  category: Category;
+  /** A `tsquery`, or null to take every product. */
+  wanted: string | null;
+  /** It has so many matches that walking it in order should soon fill a page. */
+  crowded: boolean;
+}
+
+type Values = {
   now: Date;
-  /** A `tsquery`. */
-  terms: string;
-  /** Categories with so many matches that walking them in order soon fills a page. */
-  crowded: Category[];
-  /** Categories whose matches are few enough to fetch and sort. */
-  sparse: Category[];
+  aisles: Aisle[];
   minPrice: number;
   maxPrice: number;
   minRating: number;
@@ -30,89 +33,108 @@ export type Values = {
 
 /** A walk that has not filled a page after this many products gives way to fetching the matches. */
 export const LONGEST_WALK = 2000;
+/** A price or rating range with fewer products than this is fetched whole. */
+const NARROW_RANGE = 400;
 
-const sortColumns = { price: 'sale_price_paise', rating: 'rating', age: null };
+// Inside `(select …)` a value is hidden from the planner, which then plans once and not per call.
+function value(name: keyof Values | keyof Aisle, type: string): SQL {
+  return sql`(select ${sql.placeholder(name)}::${sql.raw(type)})`;
+}
+
+const rows = value('rows', 'int');
+const dearEnough = sql`sale_price_paise >= ${value('minPrice', 'bigint')}`;
+const cheapEnough = sql`sale_price_paise <= ${value('maxPrice', 'bigint')}`;
+const goodEnough = sql`rating >= ${value('minRating', 'float8')}`;
+const ranges = { price: sql`${dearEnough} and ${cheapEnough}`, rating: goodEnough };
+const inAisle = sql`category = aisle.category`;
+const columns = sql`product_id, sale_price_paise, rating`;
 
 function orderBy({ by, descending }: Shape, table = ''): SQL {
-  const columns = [sortColumns[by], 'product_id'].filter(Boolean);
-  return sql.raw(columns.map((name) => `${table}${name} ${descending ? 'desc' : 'asc'}`).join());
+  const sorted = { price: ['sale_price_paise'], rating: ['rating'], age: [] }[by];
+  const direction = descending ? 'desc' : 'asc';
+  // `nulls last` rules out the primary key, whose walk would pass through every other category.
+  const nulls = by === 'age' ? 'nulls last' : '';
+  return sql.raw(
+    [...sorted, 'product_id'].map((it) => `${table}${it} ${direction} ${nulls}`).join(),
+  );
+}
+
+/** Past the cursor and short of the sorted range's far end, in a form that the index can use. */
+function isAhead({ by, descending }: Shape): SQL {
+  const beyond = sql.raw(descending ? '<' : '>');
+  const id = value('afterId', 'uuid');
+  if (by === 'age') return sql`product_id ${beyond} ${id}`;
+  return by === 'price'
+    ? sql`(sale_price_paise, product_id) ${beyond} (${value('afterValue', 'numeric::bigint')}, ${id})
+        and ${descending ? dearEnough : cheapEnough}`
+    : sql`(rating, product_id) ${beyond} (${value('afterValue', 'float8')}, ${id}) and ${goodEnough}`;
+}
+
+/** `is true` keeps these tests from having a say in the choice of index. */
+function matches({ hasTerms }: Shape): SQL {
+  return sql`(${pricedAt(sql.placeholder('now'))} and ${ranges.price} and ${ranges.rating}
+    ${hasTerms ? sql`and terms @@ aisle.wanted` : undefined}) is true`;
+}
+
+function walk(shape: Shape): SQL {
+  return sql`
+    select ${columns} from shelf_prices where ${inAisle} and ${isAhead(shape)} and ${matches(shape)}
+    order by ${orderBy(shape)} limit ${rows}`;
+}
+
+/**
+ * No one index serves every word under every sort. So a crowded aisle is walked in order until
+ * the page is full, and any other has its few matches fetched, to be sorted afterwards.
+ */
+function walkOrFetch(shape: Shape): SQL {
+  const { hasTerms, otherRange } = shape;
+  const last = sql.raw(String(LONGEST_WALK));
+  const inRange = otherRange ? sql`${inAisle} and ${ranges[otherRange]}` : sql`false`;
+  const isNarrow = otherRange
+    ? sql`aisle.crowded and not exists (
+        select from shelf_prices where ${inRange}
+        order by ${orderBy({ ...shape, by: otherRange })} offset ${sql.raw(String(NARROW_RANGE))})`
+    : sql`false`;
+  const fetch = (when: SQL, indexed: SQL): SQL => sql`
+    select ${columns} from shelf_prices
+    where ${when} and ${indexed} and ${matches(shape)} and (${inAisle} and ${isAhead(shape)}) is true`;
+
+  return sql`
+    with range as materialized (
+      select ${isNarrow} as is_narrow
+    ), walked as (
+      select * from (
+        select *, row_number() over (rows unbounded preceding) as step from (
+          select ${columns}, ${matches(shape)} as matches from shelf_prices
+          where aisle.crowded and not (table range) and ${inAisle} and ${isAhead(shape)}
+          order by ${orderBy(shape)} limit (select ${last})
+        ) ahead
+      ) counted
+      where matches or step = ${last} limit ${rows}
+    ), unsettled as (
+      select not aisle.crowded or exists (select from walked where step = ${last})
+    )
+    select ${columns} from walked where not (table unsettled)
+    union all ${fetch(sql`(table range)`, inRange)}
+    union all ${fetch(sql`(table unsettled)`, hasTerms ? sql`terms @@ aisle.wanted` : inRange)}`;
 }
 
 function idsOfPage(shape: Shape): SQL {
-  const { by, descending, hasTerms, hasOtherRange } = shape;
-  // Values are hidden from the planner, so that it plans once. It sees them only where it has to
-  // choose between the index of a range and that of the terms.
-  const value = (name: keyof Values, type: string): SQL => {
-    const typed = sql`${sql.placeholder(name)}::${sql.raw(type)}`;
-    return hasOtherRange ? typed : sql`(select ${typed})::${sql.raw(type)}`;
-  };
-
-  const beyond = sql.raw(descending ? '<' : '>');
-  const afterId = value('afterId', 'uuid');
-  const dearEnough = sql`sale_price_paise >= ${value('minPrice', 'bigint')}`;
-  const cheapEnough = sql`sale_price_paise <= ${value('maxPrice', 'bigint')}`;
-  const goodEnough = sql`rating >= ${value('minRating', 'float8')}`;
-  const isAhead = {
-    price: sql`(sale_price_paise, product_id) ${beyond} (${value('afterValue', 'numeric::bigint')}, ${afterId})
-      and ${descending ? dearEnough : cheapEnough}`,
-    rating: sql`(rating, product_id) ${beyond} (${value('afterValue', 'float8')}, ${afterId})
-      and ${goodEnough}`,
-    age: sql`product_id ${beyond} ${afterId}`,
-  }[by];
-  const isInRange = sql`${dearEnough} and ${cheapEnough} and ${goodEnough}`;
-  // `is true` keeps a condition from choosing an index.
-  const isCurrent = sql`${pricedAt(sql.placeholder('now'))} is true`;
-  const terms = value('terms', 'tsquery');
-
-  const unsettledTags = sql`
-    select string_agg(quote_literal(${tag('category', '')} || category), '|')::tsquery from unsettled`;
-  const hasTermsAndCategory = sql`terms @@ (${terms} && (${unsettledTags}))`;
-  const hasRangeAndCategory = sql`category = any(array(select * from unsettled)) and ${isInRange}`;
-  const isFetched = !hasTerms
-    ? hasRangeAndCategory
-    : hasOtherRange
-      ? sql`terms @@ ${terms} and ${hasRangeAndCategory}`
-      : sql`${hasTermsAndCategory} and (${isInRange}) is true`;
-
   return sql`
-    with walked as (
-      select crowded.category, hit.*
-      from unnest(${value('crowded', 'text[]')}) crowded(category), lateral (
-        select * from (
-          select *, row_number() over (rows unbounded preceding) as step from (
-            select product_id, sale_price_paise, rating,
-              ${isCurrent} and ${isInRange} ${hasTerms ? sql`and terms @@ ${terms}` : undefined} as matches
-            from shelf_prices where category = crowded.category and ${isAhead}
-            order by ${orderBy(shape)} limit ${sql.raw(String(LONGEST_WALK))}
-          ) ahead
-        ) counted
-        where matches or step = ${sql.raw(String(LONGEST_WALK))} limit ${value('rows', 'int')}
-      ) hit
-    ), unsettled as (
-      select unnest(${value('sparse', 'text[]')}) as category
-      union all select category from walked where step = ${sql.raw(String(LONGEST_WALK))}
-    )
-    select product_id from (
-      select product_id, sale_price_paise, rating from walked
-      where category not in (select * from unsettled)
-      union all
-      select product_id, sale_price_paise, rating from shelf_prices
-      where exists (select from unsettled) and ${isFetched} and ${isCurrent} and (${isAhead}) is true
-      offset 0
-    ) found
-    order by ${orderBy(shape)} limit ${value('rows', 'int')}`;
+    select product_id
+    from unnest(
+      ${value('category', 'text[]')}, ${value('wanted', 'tsquery[]')}, ${value('crowded', 'bool[]')}
+    ) aisle(category, wanted, crowded),
+    lateral (${shape.hasTerms || shape.otherRange ? walkOrFetch(shape) : walk(shape)}) found
+    order by ${orderBy(shape)} limit ${rows}`;
 }
 
-type Statement = { execute(values: Values): Promise<CardRow[]> };
+type Statement = { execute(values: Record<string, unknown>): Promise<CardRow[]> };
 const statementsOf = prepared(() => new Map<string, Statement>());
 
-/**
- * The next cards in order. No one index serves every word under every sort, so each category is
- * either walked in order until the page is full, or has its few matches fetched and sorted.
- */
+/** The next cards in order, from all the aisles together. */
 export function readShelf(db: Db, shape: Shape, values: Values): Promise<CardRow[]> {
-  const { by, descending, hasTerms, hasOtherRange } = shape;
-  const name = ['shelf', by, descending, hasTerms, hasOtherRange].join('_');
+  const name = ['shelf', shape.by, shape.descending, shape.hasTerms, shape.otherRange].join('_');
   const statements = statementsOf(db);
   const statement =
     statements.get(name) ??
@@ -121,5 +143,11 @@ export function readShelf(db: Db, shape: Shape, values: Values): Promise<CardRow
       .orderBy(orderBy(shape, 'shelf_prices.'))
       .prepare(name);
   statements.set(name, statement);
-  return statement.execute(values);
+  const column = (field: keyof Aisle): unknown[] => values.aisles.map((aisle) => aisle[field]);
+  return statement.execute({
+    ...values,
+    category: column('category'),
+    wanted: column('wanted'),
+    crowded: column('crowded'),
+  });
 }

@@ -1,6 +1,6 @@
 import type { Category } from '@halbeej/core/catalogue/categories';
 import { sql } from 'drizzle-orm';
-import { customType, index, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
+import { customType, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { primaryId } from '../platform/columns';
 
 /** Terms are stored as they are, since PostgreSQL's parser breaks up grades and Devanagari. */
@@ -21,8 +21,6 @@ export const searchTerms = pgTable(
     ...primaryId,
     term: text().notNull(),
     counts: jsonb().$type<ProductCounts>().notNull(),
-    /** What a word is looked up by: its spelling, its sounds, and these with a letter left out. */
-    keys: text().array().notNull(),
     startKey: text(),
     /** For a brand's tag, the brand as staff wrote it. */
     brand: text(),
@@ -30,6 +28,24 @@ export const searchTerms = pgTable(
   (t) => [
     index('search_terms_by_term').on(sql`${t.term} collate "C"`),
     index('search_terms_by_start').on(sql`${t.startKey} collate "C"`),
-    index('search_terms_by_key').using('gin', t.keys).with({ fastupdate: false }),
+  ],
+);
+
+/**
+ * What a term is looked up by: its spelling, its sounds, and these with a letter left out. They
+ * are apart from its counts, so that they are indexed once and not at each recount.
+ */
+export const searchKeys = pgTable(
+  'search_keys',
+  {
+    termId: uuid()
+      .primaryKey()
+      .references(() => searchTerms.id, { onDelete: 'cascade' }),
+    keys: text().array().notNull(),
+  },
+  (t) => [
+    index('search_keys_by_key')
+      .using('gin', sql`${t.keys} collate "C"`)
+      .with({ fastupdate: false }),
   ],
 );
