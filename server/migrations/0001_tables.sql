@@ -371,11 +371,15 @@ CREATE TABLE "reviews" (
 	CONSTRAINT "reviews_length" CHECK (length("reviews"."text") <= 500)
 );
 --> statement-breakpoint
+CREATE TABLE "search_keys" (
+	"term_id" uuid PRIMARY KEY NOT NULL,
+	"keys" text[] NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "search_terms" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"term" text NOT NULL,
 	"counts" jsonb NOT NULL,
-	"keys" text[] NOT NULL,
 	"start_key" text,
 	"brand" text
 );
@@ -438,6 +442,7 @@ ALTER TABLE "zone_prefixes" ADD CONSTRAINT "zone_prefixes_zone_id_zones_id_fk" F
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "search_keys" ADD CONSTRAINT "search_keys_term_id_search_terms_id_fk" FOREIGN KEY ("term_id") REFERENCES "public"."search_terms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "import_progress" ADD CONSTRAINT "import_progress_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stock_levels" ADD CONSTRAINT "stock_levels_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
@@ -468,7 +473,7 @@ CREATE INDEX "offer_products_by_product" ON "offer_products" USING btree ("produ
 CREATE INDEX "offers_by_end" ON "offers" USING btree ("ends_at");--> statement-breakpoint
 CREATE INDEX "shelf_prices_by_price" ON "shelf_prices" USING btree ("category","sale_price_paise","product_id");--> statement-breakpoint
 CREATE INDEX "shelf_prices_by_rating" ON "shelf_prices" USING btree ("category","rating","product_id");--> statement-breakpoint
-CREATE INDEX "shelf_prices_by_age" ON "shelf_prices" USING btree ("category","product_id");--> statement-breakpoint
+CREATE INDEX "shelf_prices_by_age" ON "shelf_prices" USING btree ("category","product_id" DESC NULLS LAST);--> statement-breakpoint
 CREATE INDEX "shelf_prices_by_term" ON "shelf_prices" USING gin ("terms") WITH (gin_pending_list_limit=64);--> statement-breakpoint
 CREATE INDEX "shelf_prices_deals" ON "shelf_prices" USING btree ("deal_ends_at","product_id") WHERE "shelf_prices"."deal_ends_at" is not null;--> statement-breakpoint
 CREATE INDEX "order_events_by_order" ON "order_events" USING btree ("order_id","position");--> statement-breakpoint
@@ -489,7 +494,7 @@ CREATE INDEX "refunds_to_check" ON "refunds" USING btree ("next_check_at") WHERE
 CREATE INDEX "zone_prefixes_by_zone" ON "zone_prefixes" USING btree ("zone_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "reviews_one_each" ON "reviews" USING btree ("user_id","product_id");--> statement-breakpoint
 CREATE INDEX "reviews_by_product" ON "reviews" USING btree ("product_id","id");--> statement-breakpoint
+CREATE INDEX "search_keys_by_key" ON "search_keys" USING gin ("keys" collate "C") WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "search_terms_by_term" ON "search_terms" USING btree ("term" collate "C");--> statement-breakpoint
 CREATE INDEX "search_terms_by_start" ON "search_terms" USING btree ("start_key" collate "C");--> statement-breakpoint
-CREATE INDEX "search_terms_by_key" ON "search_terms" USING gin ("keys") WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "stock_levels_low" ON "stock_levels" USING btree ("product_id") WHERE "stock_levels"."is_low";
