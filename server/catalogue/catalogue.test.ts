@@ -2,6 +2,7 @@ import { NewProduct } from '@halbeej/core/catalogue/productInput';
 import { expect, test } from 'vitest';
 import { emptyShop } from '../../test/support/emptyShop';
 import { newOffer } from '../../test/support/offers';
+import { placeOrder } from '../../test/support/orders';
 import { newPerson } from '../../test/support/people';
 import { aProduct, newProduct } from '../../test/support/products';
 import { createProducts } from './editing';
@@ -77,6 +78,19 @@ test('of two edits made on the same copy, one is saved and recorded and the othe
     { kind: 'stock', before: '0', after: '100', author_id: staff.id },
     { kind: 'price', before: '15000', after: '14000', author_id: staff.id },
   ]);
+});
+
+test('saving a Hindi name keeps the units sold meanwhile, and a stale count is refused', async () => {
+  const opened = await add({ stock: 10, name: { en: 'Gram seed' } });
+  const path = `/staff/products/${opened.id}`;
+  await placeOrder(await newPerson(server), [{ id: opened.id, qty: 3 }]);
+
+  const name = { en: 'Gram seed', hi: 'चने का बीज' };
+  expect(await staff.put(path, { ...opened, name })).toMatchObject({ name, stock: 7 });
+
+  const count = { change: 2, reason: 'counted', expectedOnHand: opened.onHand };
+  expect(await staff.try.post(`${path}/stock`, count)).toMatchObject({ status: 409, code: 'stock_moved' });
+  expect((await staff.post(`${path}/stock`, { change: 5, reason: 'received' })).stock).toBe(12);
 });
 
 test('a delivery of stock that is sent twice under one key is added once', async () => {

@@ -25,6 +25,7 @@ import { PackChoices } from './PackChoices';
 import { PesticideLabel } from './PesticideLabel';
 import { ProductFacts } from './ProductFacts';
 import { ProductSummary } from './ProductSummary';
+import { useLandForm } from './useLandForm';
 
 export function ProductScreen({ id }: { id: string }): ReactNode {
   const { t } = useLocale();
@@ -60,6 +61,7 @@ interface PageProps {
 
 function ProductPage({ saved, others, query }: PageProps): ReactNode {
   const { local } = useLocale();
+  const land = useLandForm();
   const atCurrentPrice = useCurrentPrices([saved, ...others]);
   const card = atCurrentPrice(saved);
   const packs = [card, ...others.map(atCurrentPrice)];
@@ -82,7 +84,9 @@ function ProductPage({ saved, others, query }: PageProps): ReactNode {
           {(product) => (
             <>
               <PesticideLabel product={product} />
-              {product.dosePerAcre && <LandCalculator dose={product.dosePerAcre} packs={packs} />}
+              {product.dosePerAcre && (
+                <LandCalculator land={land} dose={product.dosePerAcre} packs={packs} />
+              )}
               <ProductFacts product={product} />
               <LatestReviews product={product} />
             </>
