@@ -8,7 +8,7 @@ import { toSnakeCase } from 'drizzle-orm/casing';
 import { type Author, type Change, recordChanges } from '../history/record';
 import { retag } from '../home/tagging';
 import { retryWaitingInvoices } from '../invoices/waiting';
-import { lockPrices, reprice } from '../offers/reprice';
+import { lockPrices, reshelve } from '../offers/reprice';
 import { newId } from '../platform/columns';
 import { only, type Tx, violates } from '../platform/database';
 import { Refusal } from '../platform/refusal';
@@ -104,7 +104,7 @@ async function saveInBatches<Product extends Saved>(
     );
     await recordChanges(tx, author, await write(batch).catch(refuseTakenSku));
     await retag(tx, ids);
-    await reprice(tx, ids, author.at);
+    await reshelve(tx, ids, author.at);
   }
 }
 

@@ -93,4 +93,4 @@ test('the top ten are those that scoring every product would give', async () => 
     }),
     { numRuns: 30 },
   );
-}, 60_000);
+});

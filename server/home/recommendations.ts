@@ -1,6 +1,6 @@
 import { Category } from '@halbeej/core/catalogue/categories';
 import type { Reason, Recommendation } from '@halbeej/core/home/api';
-import { sql } from 'drizzle-orm';
+import { type SQL, sql } from 'drizzle-orm';
 import type * as z from 'zod';
 import { cardColumns, type CardRow, itsPriceAt, itsStock } from '../catalogue/cards';
 import { products } from '../catalogue/tables';
@@ -14,11 +14,17 @@ import { EVERY_FARM } from './tables';
 const PLACES = 10;
 const TOP = sql.raw(String(PLACES));
 
+/** The subquery hides the list's length from the planner, which then keeps one plan for all buyers. */
+function listOf(type: 'text' | 'uuid', name: string): SQL {
+  const list = sql.raw(`${type}[]`);
+  return sql`(select ${sql.placeholder(name)}::${list})::${list}`;
+}
+
 const now = sql.placeholder('now');
-const crops = sql`${sql.placeholder('crops')}::text[]`;
-const soils = sql`${sql.placeholder('soils')}::text[]`;
-const recentCategories = sql`${sql.placeholder('recentCategories')}::text[]`;
-const boughtOften = sql`${sql.placeholder('boughtOften')}::uuid[]`;
+const crops = listOf('text', 'crops');
+const soils = listOf('text', 'soils');
+const recentCategories = listOf('text', 'recentCategories');
+const boughtOften = listOf('uuid', 'boughtOften');
 
 const suitsCrop = sql`(${products.suitableCrops} && ${crops})`;
 const suitsSoil = sql<boolean>`(${products.suitableSoils} && ${soils})`;
@@ -43,8 +49,10 @@ const candidates = sql`array(
   unnest('{${sql.raw(Category.options.join())}}'::text[]) kind (category),
   lateral (
     select product_id from product_tags tagged
-    where tagged.tag = fit.tag and tagged.category = kind.category and tagged.soils @> fit.soils
-      and (select on_hand > held from stock_levels where product_id = tagged.product_id)
+    where tagged.tag = fit.tag and tagged.category = kind.category
+      -- As one opaque test, so that the planner walks the index instead of sorting the group.
+      and case when tagged.soils @> fit.soils
+        then (select on_hand > held from stock_levels where product_id = tagged.product_id) end
     order by rating desc, product_id desc limit ${TOP}
   ) best
   union select unnest(${boughtOften})

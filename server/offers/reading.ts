@@ -19,8 +19,9 @@ const isListed = eq(offerProducts.offerId, offers.id);
 const offerColumns = {
   ...getTableColumns(offers),
   productImage: sql<string | null>`(
-    select images ->> 0 from offer_products join products on products.id = product_id
-    where ${isListed} and active and images <> '[]' order by product_id limit 1)`,
+    select images ->> 0 from products where active and images <> '[]' and products.id = any(array(
+      select product_id from offer_products where ${isListed} order by product_id desc limit 10))
+    order by products.id desc limit 1)`,
 };
 
 const liveOffers = prepared((db) =>
@@ -58,9 +59,20 @@ export async function listOfferProducts(
   { cursor, limit }: PageQuery,
 ): Promise<Page<CardRow>> {
   const { shopWide } = await readOffer(db, now, id);
-  const isInOffer = sql`${products.id} in (select product_id from offer_products where offer_id = ${id})`;
+  const listed = db
+    .select({ id: offerProducts.productId })
+    .from(offerProducts)
+    .where(
+      and(
+        eq(offerProducts.offerId, id),
+        before(offerProducts.productId, cursor),
+        sql`(select active from products where id = ${offerProducts.productId})`,
+      ),
+    )
+    .orderBy(desc(offerProducts.productId))
+    .limit(limit + 1);
   const rows = await selectCards(db, now)
-    .where(and(shopWide ? undefined : isInOffer, before(products.id, cursor)))
+    .where(shopWide ? before(products.id, cursor) : sql`${products.id} = any(array${listed})`)
     .orderBy(desc(products.id))
     .limit(limit + 1);
   return toPage(rows, limit);

@@ -1,4 +1,4 @@
-import { lte, sql } from 'drizzle-orm';
+import { lte, type SQL, sql } from 'drizzle-orm';
 import type { Tx } from '../platform/database';
 import { indexProducts } from '../search/indexing';
 import type { Shop } from '../shop';
@@ -16,49 +16,55 @@ export async function lockPrices(tx: Tx, changing: 'products' | 'offers'): Promi
   );
 }
 
-const BATCH = 5000;
+const BATCH = 1000;
 
-/** Lays out these products' shelf prices afresh: a period between each start and end of an offer. */
+/** After a change to products: their prices and their search terms. */
+export async function reshelve(tx: Tx, productIds: string[], now: Date): Promise<void> {
+  const terms = await indexProducts(tx, productIds);
+  await layOut(tx, productIds, terms, now);
+}
+
+/** After a change to offers, which leaves the search terms as they are. */
 export async function reprice(tx: Tx, productIds: string[], now: Date): Promise<void> {
+  const terms = sql`select product_id as id, terms from removed where valid_until = 'infinity'`;
   for (let done = 0; done < productIds.length; done += BATCH) {
-    const batch = productIds.slice(done, done + BATCH);
-    const ids = sql`${sql.param(batch)}::uuid[]`;
-    const terms = await indexProducts(tx, batch);
-    await tx.execute(sql`delete from shelf_prices where product_id = any(${ids})`);
-    await tx.execute(sql`
-      with shelved as (
-        select id, category, price_paise, rating, terms from (${terms}) indexed join products using (id)
-      ), automatic as (
-        select id, shop_wide, discount_pct, is_deal_of_day, starts_at, ends_at
-        from offers where coupon_code is null and ends_at > ${now}
-      ), covering as (
-        select listed.product_id, automatic.*
-        from automatic join offer_products listed on listed.offer_id = automatic.id
-        where listed.product_id = any(${ids})
-        union all
-        select shelved.id, automatic.* from automatic, shelved where shop_wide
-      ), turns as (
-        select id as product_id, '-infinity'::timestamptz as at from shelved
-        union select product_id, starts_at from covering where starts_at > ${now}
-        union select product_id, ends_at from covering
-      ), periods as (
-        select product_id, at as valid_from,
-          lead(at, 1, 'infinity') over (partition by product_id order by at) as valid_until
-        from turns
+    await layOut(tx, productIds.slice(done, done + BATCH), terms, now);
+  }
+}
+
+/**
+ * Replaces these products' shelf prices with a period between each start and end of an offer.
+ * `terms` is a query of the active ones' `id` and `terms`, and may read the `removed` rows.
+ */
+async function layOut(tx: Tx, productIds: string[], terms: SQL, now: Date): Promise<void> {
+  await tx.execute(sql`
+    with removed as (
+      delete from shelf_prices where product_id = any(${sql.param(productIds)}::uuid[]) returning *
+    ), automatic as materialized (
+      select id, shop_wide, discount_pct, is_deal_of_day, starts_at, ends_at
+      from offers where coupon_code is null and ends_at > ${now}
+    )
+    insert into shelf_prices (product_id, category, rating, terms,
+      valid_from, valid_until, sale_price_paise, offer_ends_at, deal_ends_at)
+    select id, category, rating, terms, priced.*
+    from (${terms}) shelved join products using (id), lateral (
+      with covering as (
+        select * from automatic where shop_wide
+          or id = any(array(select offer_id from offer_products where product_id = products.id))
+      ), turns (at) as (
+        select 'infinity'::timestamptz
+        union select starts_at from covering where starts_at > ${now}
+        union select ends_at from covering
       )
-      insert into shelf_prices
-        (product_id, valid_from, valid_until, category, rating, terms,
-          sale_price_paise, offer_ends_at, deal_ends_at)
-      select shelved.id, valid_from, valid_until, category, rating, terms,
+      select lag(at, 1, '-infinity') over (order by at), at,
         price_paise - (price_paise * coalesce(max(discount_pct), 0) + 50) / 100,
         (array_agg(ends_at order by discount_pct desc, ends_at desc))[1],
         max(ends_at) filter (where is_deal_of_day)
-      from periods
-      join shelved on shelved.id = periods.product_id
-      left join covering on covering.product_id = periods.product_id
-        and starts_at < valid_until and ends_at >= valid_until
-      group by shelved.id, valid_from, valid_until, category, price_paise, rating, terms`);
-  }
+      from turns left join covering on starts_at < at and ends_at >= at
+      group by at
+    ) priced
+    -- Counting the old rows makes the delete finish before the first insert.
+    where (select count(*) from removed) >= 0`);
 }
 
 /** Clears away periods that are over. No price depends on it: it only keeps the indexes short. */
