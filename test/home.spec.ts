@@ -88,6 +88,8 @@ test('acceptance check 12: wheat on alluvial soil comes first in Recommended', a
   await page.getByRole('checkbox', { name: 'Wheat' }).click();
   await page.getByRole('checkbox', { name: 'Alluvial' }).click();
   await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByText(/saved/i)).toBeVisible();
+  await page.getByRole('button', { name: 'Back' }).click();
 
   const row = page.getByRole('region', { name: 'Recommended for you' });
   await expect(row).toContainText('For your wheat');
@@ -96,7 +98,7 @@ test('acceptance check 12: wheat on alluvial soil comes first in Recommended', a
   expect([...suitableCrops, ...suitableSoils]).toEqual(
     expect.arrayContaining(['wheat', 'alluvial']),
   );
-  const card = row.getByRole('link', { name: `${first.name.en}, ${first.packSize}` });
+  const card = row.getByRole('link', { name: `${first.name.en} ${first.packSize}` });
   await expect.poll(async () => (await card.boundingBox())?.x).toBeLessThan(20);
   await expect(invitation).toBeHidden();
 });

@@ -51,7 +51,7 @@ test('a product opens from its card before the server answers', async ({ app, pa
   const [deal] = (await server.guest.get('/deals')).items;
   await page.route(`**/products/${deal.id}`, () => {});
   await app.open('/deals');
-  await page.getByRole('link', { name: `${deal.name.en}, ${deal.packSize}` }).click();
+  await page.getByRole('link', { name: `${deal.name.en} ${deal.packSize}` }).click();
 
   await expect(page.getByRole('heading', { name: deal.name.en })).toBeVisible();
   await expect(page.getByRole('main')).toContainText(formatRupees(deal.salePricePaise));
@@ -127,14 +127,14 @@ test("recycled cards keep their own product's picture, quantity and language", a
   const drawnCards = () =>
     row.getByRole('link').evaluateAll((links) =>
       links.map((link) => ({
-        label: link.ariaLabel!.split(' · ')[0],
+        label: link.textContent!.split(' · ')[0],
         picture: new URL([...link.querySelectorAll('img')].at(-1)!.src).pathname,
         qty: link.parentElement!.querySelector('[role=group] [aria-live]')?.textContent ?? null,
       })),
     );
   async function slideTo(index: number, language: 'en' | 'hi') {
     const cards = items.map((item: ProductCard) => ({
-      label: `${inLanguage(item.name, language)}, ${packSizeIn(item.packSize, language)}`,
+      label: `${inLanguage(item.name, language)}${packSizeIn(item.packSize, language)}`,
       picture: `${item.image}/thumb`,
       qty: item === items[0] ? '2' : null,
     }));

@@ -4,13 +4,22 @@ import { newPerson } from './support/people';
 import { newProduct } from './support/products';
 import { scrollTo } from './support/scrollTo';
 
-test('acceptance check 8: a 4-star review moves the average, and a second is blocked', async ({ app, page, server }) => {
+test('acceptance check 8: a 4-star review moves the average, and a second is blocked', async ({
+  app,
+  page,
+  server,
+}) => {
   const [{ image }] = (await server.guest.get('/products?category=seeds&crop=wheat')).items;
   const seed = await newProduct(server, { images: [image] });
   const staff = await newPerson(server, 'staff');
   const neighbour = await newPerson(server, 'buyer', 'Asha Devi');
   const { id: orderId } = await deliveredOrder(neighbour, staff, [seed]);
-  await neighbour.post('/reviews', { productId: seed.id, orderId, stars: 5, text: 'जमाव बहुत अच्छा रहा।' });
+  await neighbour.post('/reviews', {
+    productId: seed.id,
+    orderId,
+    stars: 5,
+    text: 'जमाव बहुत अच्छा रहा।',
+  });
   const buyer = await app.signIn(await newPerson(server));
   const order = await deliveredOrder(buyer, staff, [seed]);
 
@@ -25,7 +34,11 @@ test('acceptance check 8: a 4-star review moves the average, and a second is blo
 
   await expect(page.getByRole('button', { name: 'Edit review' })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Write review' })).toHaveCount(0);
-  const second = await buyer.try.post('/reviews', { productId: seed.id, orderId: order.id, stars: 1 });
+  const second = await buyer.try.post('/reviews', {
+    productId: seed.id,
+    orderId: order.id,
+    stars: 1,
+  });
   expect(second.code).toBe('already_reviewed');
 
   await app.open(`/product/${seed.id}`);

@@ -56,7 +56,7 @@ export const catalogue = strings({
     filters: 'फ़िल्टर और क्रम',
     empty: 'यहाँ अभी कोई सामान नहीं है',
     emptyHint: 'नया सामान आता रहता है। कुछ समय बाद फिर देखें।',
-    browse: 'कैटेगरी देखें',
+    browse: 'श्रेणियाँ देखें',
     product: 'सामान',
     withdrawn: 'यह सामान अब नहीं बिकता',
     withdrawnHint: 'दुकान में ऐसा दूसरा सामान मिल सकता है।',

@@ -22,7 +22,7 @@ export const home = strings({
       new: 'New in the shop',
     },
     farm: 'What do you grow?',
-    farmHint: 'Add your crops and soil to see what suits them',
+    farmHint: 'See what suits your crops and soil',
     byCrop: 'Shop by crop',
     buyAgain: 'Buy again',
     newArrivals: 'New arrivals',
@@ -31,7 +31,7 @@ export const home = strings({
   hi: {
     tagline: 'खेती का सामान, आपके घर तक',
     myProfile: 'मेरी प्रोफ़ाइल',
-    order: 'ऑर्डर {{number}}: {{status}}',
+    order: '{{number}}: {{status}}',
     orderNear: 'डिलीवरी कोड देखने के लिए खोलें',
     categories: 'क्या खरीदना है?',
     uic: 'UIC रिचार्ज',

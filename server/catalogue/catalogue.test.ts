@@ -89,7 +89,10 @@ test('saving a Hindi name keeps the units sold meanwhile, and a stale count is r
   expect(await staff.put(path, { ...opened, name })).toMatchObject({ name, stock: 7 });
 
   const count = { change: 2, reason: 'counted', expectedOnHand: opened.onHand };
-  expect(await staff.try.post(`${path}/stock`, count)).toMatchObject({ status: 409, code: 'stock_moved' });
+  expect(await staff.try.post(`${path}/stock`, count)).toMatchObject({
+    status: 409,
+    code: 'stock_moved',
+  });
   expect((await staff.post(`${path}/stock`, { change: 5, reason: 'received' })).stock).toBe(12);
 });
 

@@ -16,7 +16,12 @@ test("a buyer's Home has their crops first, what they bought, and the order near
   const buyer = await newPerson(server);
   await buyer.put('/me/farm', { crops: ['mango', 'onion'], district: 'Nashik' });
   await placeOrder(buyer, [onion]);
-  const order = await advanceOrder(buyer, staff, await placeOrder(buyer, [wheat]), 'out_for_delivery');
+  const order = await advanceOrder(
+    buyer,
+    staff,
+    await placeOrder(buyer, [wheat]),
+    'out_for_delivery',
+  );
 
   expect(await buyer.get('/home')).toMatchObject({
     district: 'Nashik',
@@ -25,7 +30,11 @@ test("a buyer's Home has their crops first, what they bought, and the order near
     buyAgain: [{ id: wheat.id }, { id: onion.id }],
     orderOnItsWay: { id: order.id, status: 'out_for_delivery', etaDate: order.etaDate },
   });
-  expect(await guest.get('/home')).toMatchObject({ crops: ['wheat', 'onion'], buyAgain: [], orderOnItsWay: null });
+  expect(await guest.get('/home')).toMatchObject({
+    crops: ['wheat', 'onion'],
+    buyAgain: [],
+    orderOnItsWay: null,
+  });
 });
 
 test('Home is a 304 until something on it changes', async () => {
@@ -33,7 +42,8 @@ test('Home is a 304 until something on it changes', async () => {
   await newOffer(server, { productIds: [wheat.id], isDealOfDay: true });
   const { headers, body } = await guest.try.get('/home');
   expect(body).toMatchObject({ banners: [{ isDealOfDay: true }], deals: [{ id: wheat.id }] });
-  const askAgain = () => server.app.inject({ url: '/home', headers: { 'if-none-match': headers.etag } });
+  const askAgain = () =>
+    server.app.inject({ url: '/home', headers: { 'if-none-match': headers.etag } });
 
   clock.advance(2 * HOUR);
   expect((await askAgain()).statusCode).toBe(304);

@@ -21,16 +21,25 @@ async function recommended(person: Pick<Person, 'get'>): Promise<string[][]> {
 async function rate(rated: { id: string; stars: number }[]) {
   const critic = await newPerson(server);
   const { id: orderId } = await deliveredOrder(critic, staff, rated);
-  for (const { id, stars } of rated) await critic.post('/reviews', { productId: id, orderId, stars });
+  for (const { id, stars } of rated)
+    await critic.post('/reviews', { productId: id, orderId, stars });
 }
 
 test('a guest gets the deals, then the newest whatever their rating, and nothing sold out', async () => {
   clock.stopAt(clock.now());
-  const [deal, rated, newest] = [await newProduct(server), await newProduct(server), await newProduct(server)];
+  const [deal, rated, newest] = [
+    await newProduct(server),
+    await newProduct(server),
+    await newProduct(server),
+  ];
   await newProduct(server, { stock: 0 });
   await newOffer(server, { productIds: [deal.id], isDealOfDay: true });
   await rate([{ id: rated.id, stars: 5 }]);
-  expect(await recommended(guest)).toEqual([[deal.id, 'deal'], [newest.id, 'new'], [rated.id, 'new']]);
+  expect(await recommended(guest)).toEqual([
+    [deal.id, 'deal'],
+    [newest.id, 'new'],
+    [rated.id, 'new'],
+  ]);
 });
 
 test('buying counts in orders that were not cancelled, and a category for 90 days', async () => {
@@ -43,9 +52,17 @@ test('buying counts in orders that were not cancelled, and a category for 90 day
   await buyer.post(`/orders/${(await placeOrder(buyer, [cancelled, manyUnits])).id}/cancel`);
 
   clock.advance(89 * DAY);
-  expect(await recommended(buyer)).toEqual([[twice.id, 'bought_often'], [manyUnits.id, 'category'], [cancelled.id, 'new']]);
+  expect(await recommended(buyer)).toEqual([
+    [twice.id, 'bought_often'],
+    [manyUnits.id, 'category'],
+    [cancelled.id, 'new'],
+  ]);
   clock.advance(2 * DAY);
-  expect(await recommended(buyer)).toEqual([[twice.id, 'bought_often'], [cancelled.id, 'new'], [manyUnits.id, 'new']]);
+  expect(await recommended(buyer)).toEqual([
+    [twice.id, 'bought_often'],
+    [cancelled.id, 'new'],
+    [manyUnits.id, 'new'],
+  ]);
 });
 
 test('the top ten are those that scoring every product would give', async () => {
@@ -69,7 +86,9 @@ test('the top ten are those that scoring every product would give', async () => 
   await newOffer(server, { productIds, isDealOfDay: true });
 
   const aSoil = fc.constantFrom('alluvial', 'black', 'clay', null);
-  const someOrders = fc.array(fc.subarray(inStock.slice(-4), { minLength: 1, maxLength: 2 }), { maxLength: 2 });
+  const someOrders = fc.array(fc.subarray(inStock.slice(-4), { minLength: 1, maxLength: 2 }), {
+    maxLength: 2,
+  });
   await fc.assert(
     fc.asyncProperty(someCrops, aSoil, someOrders, async (crops, soilType, orders) => {
       const buyer = await newPerson(server);
@@ -89,7 +108,9 @@ test('the top ten are those that scoring every product would give', async () => 
         return { id: product.id, score, match, rating: score > 0 ? product.stars : 0 };
       });
       scored.sort((a, b) => b.score - a.score || b.match - a.match || b.rating - a.rating);
-      expect((await recommended(buyer)).map(([id]) => id)).toEqual(scored.slice(0, 10).map(({ id }) => id));
+      expect((await recommended(buyer)).map(([id]) => id)).toEqual(
+        scored.slice(0, 10).map(({ id }) => id),
+      );
     }),
     { numRuns: 30 },
   );

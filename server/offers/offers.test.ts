@@ -46,23 +46,29 @@ test('at every start and end of overlapping offers, the best single one sets the
     hours: fc.integer({ min: 1, max: 3 }),
   });
   await fc.assert(
-    fc.asyncProperty(fc.integer({ min: 1, max: 5000 }), fc.array(aPlan, { minLength: 1, maxLength: 4 }), async (pricePaise, plans) => {
-      clock.stopAt(at(0));
-      const product = await newProduct(server, { pricePaise });
-      const offers = [];
-      for (const { discountPct, start, hours } of plans) {
-        const period = { startsAt: at(start), endsAt: at(start + hours) };
-        offers.push(await newOffer(server, { productIds: [product.id], discountPct, ...period }));
-      }
-      const turns = offers.flatMap(({ startsAt, endsAt }) => [startsAt, endsAt].map(Date.parse));
-      for (const moment of turns.flatMap((turn) => [turn - 1, turn]).filter((time) => time >= origin)) {
-        const now = new Date(moment).toISOString();
-        clock.stopAt(now);
-        const live = offers.filter(({ startsAt, endsAt }) => startsAt <= now && now < endsAt);
-        const best = Math.max(0, ...live.map(({ discountPct }) => discountPct));
-        expect(await shown(product)).toBe(pricePaise - unitDiscount(pricePaise, best));
-      }
-    }),
+    fc.asyncProperty(
+      fc.integer({ min: 1, max: 5000 }),
+      fc.array(aPlan, { minLength: 1, maxLength: 4 }),
+      async (pricePaise, plans) => {
+        clock.stopAt(at(0));
+        const product = await newProduct(server, { pricePaise });
+        const offers = [];
+        for (const { discountPct, start, hours } of plans) {
+          const period = { startsAt: at(start), endsAt: at(start + hours) };
+          offers.push(await newOffer(server, { productIds: [product.id], discountPct, ...period }));
+        }
+        const turns = offers.flatMap(({ startsAt, endsAt }) => [startsAt, endsAt].map(Date.parse));
+        for (const moment of turns
+          .flatMap((turn) => [turn - 1, turn])
+          .filter((time) => time >= origin)) {
+          const now = new Date(moment).toISOString();
+          clock.stopAt(now);
+          const live = offers.filter(({ startsAt, endsAt }) => startsAt <= now && now < endsAt);
+          const best = Math.max(0, ...live.map(({ discountPct }) => discountPct));
+          expect(await shown(product)).toBe(pricePaise - unitDiscount(pricePaise, best));
+        }
+      },
+    ),
     { numRuns: 25, examples: [[1999, [{ discountPct: 50, start: 0, hours: 1 }]]] },
   );
 });
@@ -78,10 +84,13 @@ test('a coupon is listed but changes no shelf price, and its code is taken in an
 });
 
 test('an offer needs products that exist, or the shop-wide switch', async () => {
-  const refusal = async (fields: object) => (await staff.try.post('/staff/offers', anOffer(server, fields))).code;
+  const refusal = async (fields: object) =>
+    (await staff.try.post('/staff/offers', anOffer(server, fields))).code;
   expect(await refusal({ productIds: [] })).toBe('malformed');
   expect(await refusal({ productIds: [staff.id] })).toBe('unknown_product');
-  expect(await refusal({ shopWide: true, isDealOfDay: true, couponCode: 'X' })).toBe('deal_with_coupon');
+  expect(await refusal({ shopWide: true, isDealOfDay: true, couponCode: 'X' })).toBe(
+    'deal_with_coupon',
+  );
 });
 
 test('editing an offer reprices the products that leave and join it, and ending it restores them', async () => {
@@ -91,11 +100,16 @@ test('editing an offer reprices the products that leave and join it, and ending 
 
   await staff.put(path, { ...offer, productIds: [joins.id], discountPct: 50 });
   expect([await shown(leaves), await shown(joins)]).toEqual([15_000, 7500]);
+  const found = await guest.get('/products?query=wheat&minPricePaise=7500&maxPricePaise=7500');
+  expect(found.items).toMatchObject([{ id: joins.id }]);
   expect((await staff.try.put(path, offer)).code).toBe('stale_edit');
 
   await staff.post(`${path}/end`);
   expect(await shown(joins)).toBe(15_000);
-  expect((await staff.get('/staff/offers?phase=ended')).items[0]).toMatchObject({ id: offer.id, productCount: 1 });
+  expect((await staff.get('/staff/offers?phase=ended')).items[0]).toMatchObject({
+    id: offer.id,
+    productCount: 1,
+  });
 });
 
 test('buyers cannot read an offer before it starts, or one that was called off', async () => {
@@ -109,7 +123,9 @@ test('buyers cannot read an offer before it starts, or one that was called off',
 
 test('a product saved while a shop-wide offer is being made gets the offer', async () => {
   const waitingForLock = () =>
-    server.sql(`select from pg_stat_activity where datname = current_database() and wait_event = 'advisory'`);
+    server.sql(
+      `select from pg_stat_activity where datname = current_database() and wait_event = 'advisory'`,
+    );
   const { id, sale } = await shop.transaction(async (tx) => {
     const id = await createProduct(tx, { id: null, at: shop.now() }, NewProduct.parse(aProduct()));
     const sale = newOffer(server, { shopWide: true });
@@ -128,7 +144,9 @@ test('clearing away past prices keeps those to come', async () => {
   clock.advance(2 * DAY);
   await dropPastPrices(shop);
 
-  expect(await server.sql('select from shelf_prices where valid_until <= $1', [shop.now()])).toEqual([]);
+  expect(
+    await server.sql('select from shelf_prices where valid_until <= $1', [shop.now()]),
+  ).toEqual([]);
   expect(await shown(product)).toBe(15_000);
   clock.advance(2 * DAY);
   expect(await shown(product)).toBe(12_000);

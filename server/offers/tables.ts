@@ -63,7 +63,7 @@ export const offerProducts = pgTable(
 /**
  * The price shown for each active product, laid out ahead of time as periods with no gap or
  * overlap. A query picks the period that holds "now", so an offer starts and ends on the dot with
- * no job to run, and the price can still be sorted and filtered by index. `reprice` writes it.
+ * no job to run, and the price can still be sorted and filtered by index. `reprice.ts` writes it.
  */
 export const shelfPrices = pgTable(
   'shelf_prices',

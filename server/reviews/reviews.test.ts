@@ -11,7 +11,8 @@ const staff = await newPerson(server, 'staff');
 async function buyerOf(product: { id: string }, name?: string) {
   const buyer = await newPerson(server, 'buyer', name);
   const { id: orderId } = await deliveredOrder(buyer, staff, [product]);
-  const review = (stars: number, text = '') => buyer.try.post('/reviews', { productId: product.id, orderId, stars, text });
+  const review = (stars: number, text = '') =>
+    buyer.try.post('/reviews', { productId: product.id, orderId, stars, text });
   return { ...buyer, orderId, review };
 }
 
@@ -31,7 +32,10 @@ test('the rating follows two buyers who review together, edit and delete', async
   expect(await ratingOf(seed)).toEqual([4.5, 2, [0, 0, 0, 1, 1]]);
   expect((await guest.get('/products?minRating=4.5')).items).toMatchObject([{ id: seed.id }]);
 
-  await Promise.all([asha.delete(`/reviews/${hers.body.id}`), ravi.delete(`/reviews/${his.body.id}`)]);
+  await Promise.all([
+    asha.delete(`/reviews/${hers.body.id}`),
+    ravi.delete(`/reviews/${his.body.id}`),
+  ]);
   expect(await ratingOf(seed)).toEqual([null, 0, [0, 0, 0, 0, 0]]);
 });
 

@@ -1,5 +1,6 @@
 import { mostOf } from '@halbeej/core/cart/edits';
 import type { ProductCard } from '@halbeej/core/catalogue/card';
+import { packSizeIn } from '@halbeej/core/catalogue/packSize';
 import { formatPhone } from '@halbeej/core/values/digits';
 import { formatRupees } from '@halbeej/core/values/money';
 import { router } from 'expo-router';
@@ -38,7 +39,7 @@ function CallBar(): ReactNode {
 }
 
 function CartBar({ product }: { product: ProductCard }): ReactNode {
-  const { t } = useLocale();
+  const { t, language } = useLocale();
   const add = useAddToCart();
   const inCart = useCartQty(product.id);
   const [chosen, setChosen] = useState(1);
@@ -46,8 +47,11 @@ function CartBar({ product }: { product: ProductCard }): ReactNode {
   const qty = Math.max(Math.min(chosen, most), 1);
 
   const price = (
-    <Row spread wrap>
+    <Row>
       <Text variant="title">{formatRupees(qty * product.salePricePaise)}</Text>
+      <Text color="muted" numberOfLines={1} style={styles.packs}>
+        {product.packSize && `${qty} × ${packSizeIn(product.packSize, language)}`}
+      </Text>
       <View aria-live="polite" style={styles.inCart}>
         {inCart > 0 && (
           <LinkText
@@ -80,5 +84,8 @@ function CartBar({ product }: { product: ProductCard }): ReactNode {
   );
 }
 
-// The link's touch target is taller than the price, and must not push the bar up as it appears.
-const styles = StyleSheet.create({ inCart: { marginVertical: -space.md } });
+const styles = StyleSheet.create({
+  packs: { flex: 1 },
+  // The link's touch target is taller than the price, and must not push the bar up as it appears.
+  inCart: { marginVertical: -space.md },
+});

@@ -20,7 +20,7 @@ export function Price({ product: { salePricePaise, mrpPaise }, large }: Props): 
       <Text variant={large ? 'amount' : 'price'}>{formatRupees(salePricePaise)}</Text>
       {mrpPaise > salePricePaise && (
         <Text {...small}>
-          {large && `${t('catalogue.mrp')} `}
+          {t('catalogue.mrp')}{' '}
           <Text {...small} style={styles.struck}>
             {formatRupees(mrpPaise)}
           </Text>

@@ -1,7 +1,6 @@
 import type { ProductCard as Card } from '@halbeej/core/catalogue/card';
 import { packSizeIn } from '@halbeej/core/catalogue/packSize';
 import { percentOffMrp } from '@halbeej/core/catalogue/price';
-import { formatRupees } from '@halbeej/core/values/money';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -38,8 +37,6 @@ export function ProductCard({ product: saved, note }: Props): ReactNode {
   const percent = percentOffMrp(salePricePaise, mrpPaise);
   const discount = percent > 0 && t('catalogue.percentOff', { percent });
   const rating = ratingAvg?.toFixed(1);
-  const spokenRating = rating && t('reviews.outOfFive', { rating });
-  const spoken = [name, pack, formatRupees(salePricePaise), discount, spokenRating, note];
 
   const open = (): void => {
     dispatch(cardOpened(saved));
@@ -48,12 +45,21 @@ export function ProductCard({ product: saved, note }: Props): ReactNode {
 
   return (
     <View style={styles.card}>
-      <Touchable
-        role="link"
-        aria-label={spoken.filter(Boolean).join(', ')}
-        onPress={open}
-        style={styles.link}
-      >
+      <Touchable role="link" onPress={open} style={styles.link}>
+        <View style={styles.words}>
+          <Text variant="label" numberOfLines={2}>
+            {name}
+          </Text>
+          <Text variant="caption" color="muted" numberOfLines={1} style={styles.pack}>
+            {pack}
+          </Text>
+          <Price product={product} />
+        </View>
+        {note && (
+          <Text variant="tag" color="green" style={styles.note}>
+            {note}
+          </Text>
+        )}
         <View>
           <Picture path={product.image} style={styles.picture} />
           {discount && (
@@ -66,27 +72,18 @@ export function ProductCard({ product: saved, note }: Props): ReactNode {
             </Text>
           )}
           {rating && (
-            <Row gap="xs" style={styles.rating}>
+            <Row
+              role="img"
+              aria-label={t('reviews.outOfFive', { rating })}
+              gap="xs"
+              style={styles.rating}
+            >
               <Icon name="star" size={12} color="gold" />
               <Text variant="tag" color="white">
                 {rating}
               </Text>
             </Row>
           )}
-        </View>
-        {note && (
-          <Text variant="tag" color="green" style={styles.note}>
-            {note}
-          </Text>
-        )}
-        <View style={styles.words}>
-          <Text variant="label" numberOfLines={2}>
-            {name}
-          </Text>
-          <Text variant="caption" color="muted" numberOfLines={1} style={styles.pack}>
-            {pack}
-          </Text>
-          <Price product={product} />
         </View>
       </Touchable>
       <View style={styles.action}>
@@ -105,7 +102,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: colors.page,
   },
-  link: { flexGrow: 1 },
+  // Reversed, so that a screen reader starts with the name and the eye with the picture.
+  link: { flexGrow: 1, flexDirection: 'column-reverse' },
   picture: { aspectRatio: 1.1 },
   tag: {
     position: 'absolute',

@@ -18,7 +18,6 @@ export function SearchLink({ within }: { within?: Aisle }): ReactNode {
   return (
     <View style={[useInputFrame({}), styles.frame]}>
       <Touchable
-        aria-label={t('common.search')}
         onPress={() => router.push({ pathname: '/search', params: within })}
         style={styles.field}
       >

@@ -46,7 +46,7 @@ const styles = StyleSheet.create({
   disc: {
     height: SIZE,
     marginBottom: space.xs,
-    padding: space.md,
+    padding: space.sm,
     borderRadius: radius.round,
     backgroundColor: colors.brownTint,
   },
