@@ -36,7 +36,7 @@ export const staff = strings({
     },
   },
   hi: {
-    tabs: { home: 'होम', orders: 'ऑर्डर', products: 'सामान', more: 'और' },
+    tabs: { home: 'होम', orders: 'ऑर्डर', products: 'सामान', more: 'अन्य' },
     guard: {
       signInHint: 'यह हिस्सा दुकान में काम करने वालों के लिए है।',
       title: 'यह आपके खाते से नहीं खुलेगा',

@@ -10,16 +10,31 @@ import { Touchable } from './Touchable';
 
 const HEIGHT_TO_WIDTH = 0.7;
 
-export function Gallery({ paths, label }: { paths: string[]; label: string }): ReactNode {
+interface Props {
+  paths: string[];
+  label: string;
+  /** For packs and bottles. Photographs of machines run from gutter to gutter. */
+  square?: boolean;
+}
+
+export function Gallery({ paths, label, square }: Props): ReactNode {
   const { t } = useLocale();
   const height = Math.round(useContentWidth() * HEIGHT_TO_WIDTH);
   const [chosen, setChosen] = useState(0);
   const page = Math.min(chosen, paths.length - 1);
-  const look = { size: 'detail', fit: 'contain', label, style: { height } } as const;
+  const shape = square ? [styles.square, { width: height }] : styles.wide;
+  const style = [styles.picture, shape, { height }];
+  const look = { size: 'detail', fit: square ? 'contain' : 'cover', label, style } as const;
 
-  if (paths.length < 2) return <Picture path={paths[0]} {...look} />;
+  if (paths.length < 2) {
+    return (
+      <View style={styles.gallery}>
+        <Picture path={paths[0]} {...look} />
+      </View>
+    );
+  }
   return (
-    <View>
+    <View style={styles.gallery}>
       <Pager page={page} onPageChange={setChosen} height={height}>
         {paths.map((path, index) => (
           <Picture key={index} path={path} {...look} />
@@ -43,6 +58,10 @@ export function Gallery({ paths, label }: { paths: string[]; label: string }): R
 }
 
 const styles = StyleSheet.create({
+  picture: { borderRadius: radius.banner },
+  square: { alignSelf: 'center' },
+  wide: { marginHorizontal: layout.gutter },
+  gallery: { paddingTop: space.md },
   thumbnails: { justifyContent: 'center', paddingTop: space.sm, paddingHorizontal: layout.gutter },
   thumbnail: {
     width: layout.touch,
