@@ -17,7 +17,7 @@ export const session = createSlice({
       state.token = payload;
     },
     userChanged: (state, { payload }: PayloadAction<User>) => {
-      if (state.user?.id === payload.id) state.user = payload;
+      if (state.user && state.user.id === payload.id) state.user = payload;
     },
     signedOut: () => guest,
   },

@@ -12,7 +12,7 @@ const sessionApi = api.injectEndpoints({
 
 export const { useMeQuery, useEditMeMutation } = sessionApi;
 
-for (const { matchFulfilled } of Object.values(sessionApi.endpoints)) {
+for (const { matchFulfilled } of [sessionApi.endpoints.me, sessionApi.endpoints.editMe]) {
   listen({
     matcher: matchFulfilled,
     effect: ({ payload }, { dispatch }) => void dispatch(userChanged(payload)),
