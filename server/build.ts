@@ -17,7 +17,7 @@ delete dependencies[core.name];
 
 await rm(out, { recursive: true, force: true });
 await build({
-  entryPoints: [serverFile('main.ts')],
+  entryPoints: [serverFile('main.ts'), serverFile('spreadsheets/import/workbookThread.js')],
   outdir: out,
   bundle: true,
   // Splitting keeps what is loaded on first use, such as the PDF writer, out of the start.
