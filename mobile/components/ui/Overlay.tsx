@@ -1,13 +1,7 @@
 import type { ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  Modal,
-  type StyleProp,
-  StyleSheet,
-  View,
-  type ViewStyle,
-} from 'react-native';
+import { Modal, Platform, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { colors } from '@/constants/theme';
+import { AboveKeyboard } from './AboveKeyboard';
 import { useLayer } from './Layers';
 import { Toast } from './Toast';
 
@@ -26,7 +20,8 @@ export function Overlay({ label, onDismiss, style, children }: Props): ReactNode
   return (
     <Modal
       aria-label={label}
-      aria-hidden={isCovered}
+      // A phone does this itself, and there the covering modal is inside this one.
+      aria-hidden={isCovered && Platform.OS === 'web'}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -38,11 +33,11 @@ export function Overlay({ label, onDismiss, style, children }: Props): ReactNode
         onResponderRelease={onDismiss}
         style={styles.scrim}
       />
-      <KeyboardAvoidingView behavior="padding" style={styles.layer}>
+      <AboveKeyboard>
         <View onAccessibilityEscape={onDismiss} style={[styles.layer, style]}>
           {children}
         </View>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
       {!isCovered && <Toast />}
     </Modal>
   );

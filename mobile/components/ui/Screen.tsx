@@ -1,10 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { type ReactNode, use } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, layout, space } from '@/constants/theme';
 import { ColumnContext } from '@/hooks/useContentWidth';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { AboveKeyboard } from './AboveKeyboard';
 import { OfflineBar } from './OfflineBar';
 import { PageHeader } from './PageHeader';
 import type { Query } from './query';
@@ -48,8 +49,7 @@ export function Screen({
         role="main"
         style={[styles.page, { paddingTop: insets.top, paddingBottom: isTab ? 0 : insets.bottom }]}
       >
-        {/* Drawn edge to edge, Android no longer shrinks the window for the keyboard. */}
-        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <AboveKeyboard>
           <View style={column}>
             {title !== undefined && <PageHeader title={title} back={!isTab} actions={actions} />}
             {header}
@@ -68,7 +68,7 @@ export function Screen({
             </ScrollView>
           )}
           <View style={column}>{footer}</View>
-        </KeyboardAvoidingView>
+        </AboveKeyboard>
       </View>
     </ColumnContext>
   );

@@ -8,9 +8,12 @@ import { Sheet } from './Sheet';
 
 const WINDOW_HEIGHT = 740;
 const KEYBOARD_HEIGHT = 300;
+const SYSTEM_BARS = 72;
 
 function moveKeyboard(move: 'Show' | 'Hide') {
-  const endCoordinates = { screenY: WINDOW_HEIGHT - KEYBOARD_HEIGHT, height: KEYBOARD_HEIGHT };
+  const endCoordinates = {
+    screenY: WINDOW_HEIGHT - (move === 'Show' ? KEYBOARD_HEIGHT : SYSTEM_BARS),
+  };
   const event = `keyboard${Platform.OS === 'ios' ? 'Will' : 'Did'}${move}`;
   return act(async () => DeviceEventEmitter.emit(event, { endCoordinates }));
 }
