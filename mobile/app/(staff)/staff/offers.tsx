@@ -1,0 +1,1 @@
+export { StaffOffersScreen as default } from '@/components/offerEditor/StaffOffersScreen';
