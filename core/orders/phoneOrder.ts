@@ -8,7 +8,7 @@ import { ExpectedTotal } from './api';
 import { StaffOrder } from './board';
 
 // Plants are ordered by the acre. Together these limits keep any total a safe integer.
-export const MAX_PHONE_QTY = 5000;
+const MAX_PHONE_QTY = 5000;
 export const MAX_PHONE_LINES = 15;
 
 const PhoneItems = z
@@ -19,7 +19,7 @@ const PhoneItems = z
     error: 'A product may be listed only once.',
   });
 
-const PhoneOrder = z.object({
+export const PhoneOrder = z.object({
   /** The farmer's number. The order goes to its account, which is made if it is new. */
   phone: Phone,
   address: AddressInput.omit({ isDefault: true }),

@@ -33,6 +33,7 @@ export type OpenStatus = (typeof openStatuses)[number];
 /** The path of an order that goes well. An order anywhere on it counts as a sale. */
 export const fulfilmentSteps = [...openStatuses, 'delivered'] as const;
 
+export const stillInShop: readonly OrderStatus[] = ['placed', 'confirmed'];
 export const onTheRoad: readonly OrderStatus[] = ['shipped', 'out_for_delivery'];
 
 export function isOpen(status: OrderStatus): status is OpenStatus {
@@ -47,5 +48,5 @@ export const nextStep = {
 } as const satisfies Record<OpenStatus, OrderStatus>;
 
 export function buyerCanCancel(status: OrderStatus): boolean {
-  return status === 'placed' || status === 'confirmed';
+  return stillInShop.includes(status);
 }

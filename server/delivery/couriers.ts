@@ -1,4 +1,5 @@
 import type { Courier, Round } from '@halbeej/core/delivery/api';
+import { cashToCollect } from '@halbeej/core/delivery/cash';
 import { onTheRoad, openStatuses } from '@halbeej/core/orders/status';
 import { istDate, istDayStart } from '@halbeej/core/values/time';
 import { and, eq, gte, inArray, isNull, type SQL, sql } from 'drizzle-orm';
@@ -88,7 +89,7 @@ export async function readRound(db: Db, courierId: string, now: Date): Promise<R
     items: parcels.map(({ order, items }) => ({
       ...order,
       items,
-      collectPaise: order.paymentMethod === 'cod' ? order.totalPaise : 0,
+      collectPaise: cashToCollect(order),
       codeTriesLeft: codeTriesLeft(order),
     })),
     nextCursor: null,

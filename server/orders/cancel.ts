@@ -1,4 +1,4 @@
-import { buyerCanCancel, orderStatuses } from '@halbeej/core/orders/status';
+import { buyerCanCancel, stillInShop } from '@halbeej/core/orders/status';
 import { and, eq, inArray } from 'drizzle-orm';
 import type { Author } from '../history/record';
 import { creditCancellation } from '../invoices/issue';
@@ -38,7 +38,7 @@ export async function cancelAllOrders(tx: Tx, userId: string, now: Date): Promis
     .select()
     .from(orders)
     .where(
-      and(eq(orders.userId, userId), inArray(orders.status, orderStatuses.filter(buyerCanCancel))),
+      and(eq(orders.userId, userId), inArray(orders.status, stillInShop)),
     )
     .orderBy(orders.id)
     .for('no key update');

@@ -1,4 +1,5 @@
 import type { BulkResults, LotNumbers, StatusChange } from '@halbeej/core/orders/board';
+import { stillInShop } from '@halbeej/core/orders/status';
 import { and, eq } from 'drizzle-orm';
 import { deliver, setOut } from '../delivery/handover';
 import { invoiceOrder } from '../invoices/issue';
@@ -34,7 +35,7 @@ export function staffMove({ status, otp, reason }: StatusChange): OrderChange {
 
 export function saveLots({ lots }: LotNumbers): OrderChange {
   return async (tx, order) => {
-    requireStatus(order, 'placed', 'confirmed');
+    requireStatus(order, ...stillInShop);
     for (const { productId, lotNumber } of lots) {
       const { rowCount } = await tx
         .update(orderLines)

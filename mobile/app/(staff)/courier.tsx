@@ -1,0 +1,1 @@
+export { CourierScreen as default } from '@/components/courier/CourierScreen';

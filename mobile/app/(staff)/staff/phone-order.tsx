@@ -1,0 +1,1 @@
+export { PhoneOrderScreen as default } from '@/components/board/phoneOrder/PhoneOrderScreen';

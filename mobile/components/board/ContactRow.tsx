@@ -1,0 +1,31 @@
+import { formatPhone } from '@halbeej/core/values/digits';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CallButton } from '@/components/courier/CallButton';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+
+interface Contact {
+  name: string;
+  phone: string;
+}
+
+/** Someone who was given a role before they ever signed in has no name yet. */
+export function nameOf({ name, phone }: Contact): string {
+  return name || formatPhone(phone);
+}
+
+export function ContactRow({ contact, caption }: { contact: Contact; caption?: string }): ReactNode {
+  return (
+    <Row>
+      <View style={styles.words}>
+        {caption ? <Text variant="caption" color="muted">{caption}</Text> : null}
+        {contact.name ? <Text variant="strong">{contact.name}</Text> : null}
+        <Text color="muted">{formatPhone(contact.phone)}</Text>
+      </View>
+      <CallButton {...contact} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ words: { flex: 1 } });

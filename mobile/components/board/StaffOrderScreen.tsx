@@ -1,0 +1,84 @@
+import type { StaffOrder } from '@halbeej/core/orders/board';
+import { isOpen, stillInShop } from '@halbeej/core/orders/status';
+import { type ReactNode, useState } from 'react';
+import { usePolling } from '@/components/courier/usePolling';
+import { InvoiceLinks } from '@/components/invoices/InvoiceLinks';
+import { ArrivalLine } from '@/components/orders/ArrivalLine';
+import { OrderHeading } from '@/components/orders/OrderHeading';
+import { OrderLines } from '@/components/orders/OrderLines';
+import { OrderPayment } from '@/components/orders/OrderPayment';
+import { OrderSection } from '@/components/orders/OrderSection';
+import { OrderSummary } from '@/components/orders/OrderSummary';
+import { OrderTimeline } from '@/components/orders/OrderTimeline';
+import { ActionBar } from '@/components/ui/ActionBar';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { IconLine } from '@/components/ui/IconLine';
+import { QueryState } from '@/components/ui/QueryState';
+import { Screen } from '@/components/ui/Screen';
+import { useFreshOnFocus } from '@/hooks/useFreshOnFocus';
+import { useLocale } from '@/hooks/useLocale';
+import { useStaffOrderQuery } from '@/store/endpoints/board';
+import { CancelSheet } from './CancelSheet';
+import { DeliveryPanel } from './DeliveryPanel';
+import { LotsSheet } from './LotsSheet';
+import { NextStepButton } from './NextStepButton';
+import { StaffCodeSheet } from './StaffCodeSheet';
+import { TwoColumns } from './TwoColumns';
+
+const sheets = { code: StaffCodeSheet, lots: LotsSheet, cancel: CancelSheet };
+type SheetName = keyof typeof sheets;
+
+export function StaffOrderScreen({ id }: { id: string }): ReactNode {
+  const { t } = useLocale();
+  const query = useFreshOnFocus(useStaffOrderQuery({ params: { id } }, usePolling()));
+  const [sheet, setSheet] = useState<SheetName>();
+  const order = query.currentData;
+  const OpenSheet = sheet && sheets[sheet];
+
+  return (
+    <Screen
+      wide
+      title={t('orders.detailTitle')}
+      query={query}
+      footer={order && isOpen(order.status) && (
+        <ActionBar amount={{ label: t(`orders.paymentState.${order.paymentState}`), paise: order.totalPaise }}>
+          <NextStepButton order={order} onEnterCode={() => setSheet('code')} />
+        </ActionBar>
+      )}
+    >
+      <QueryState query={query}>{(loaded) => <Details order={loaded} onOpen={setSheet} />}</QueryState>
+      {order && OpenSheet && <OpenSheet order={order} onClose={() => setSheet(undefined)} />}
+    </Screen>
+  );
+}
+
+function Details({ order, onOpen }: { order: StaffOrder; onOpen: (sheet: SheetName) => void }): ReactNode {
+  const { t } = useLocale();
+  return (
+    <TwoColumns first={<>
+        <Card variant="gold">
+          <OrderHeading order={order} />
+          <ArrivalLine order={order} />
+          {order.byPhone && <IconLine icon="call-outline" text={t('board.byPhone')} />}
+        </Card>
+        <OrderSection title={t('orders.items')}>
+          <OrderLines items={order.items} />
+          {stillInShop.includes(order.status) && (
+            <Button compact variant="secondary" icon="create-outline" label={t('board.lots.title')} onPress={() => onOpen('lots')} />
+          )}
+        </OrderSection>
+        <DeliveryPanel order={order} />
+      </>} second={<>
+        <OrderSection title={t('orders.progress')}>
+          <OrderTimeline events={order.events} />
+        </OrderSection>
+        <OrderSection title={t('orders.payment')}>
+          <OrderPayment order={order} />
+          <OrderSummary totals={order} />
+          <InvoiceLinks order={order} />
+        </OrderSection>
+        {isOpen(order.status) && <Button variant="danger" label={t('orders.cancel.button')} onPress={() => onOpen('cancel')} />}
+      </>} />
+  );
+}

@@ -1,0 +1,94 @@
+import type { Parcel, Round } from '@halbeej/core/delivery/api';
+import { byVillage, type Village } from '@halbeej/core/delivery/villages';
+import { formatRupees } from '@halbeej/core/values/money';
+import { FlashList } from '@shopify/flash-list';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { QueryState } from '@/components/ui/QueryState';
+import { Row } from '@/components/ui/Row';
+import { Screen } from '@/components/ui/Screen';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { Text } from '@/components/ui/Text';
+import { usePullToRefresh } from '@/components/ui/usePullToRefresh';
+import { layout, space } from '@/constants/theme';
+import { useFreshOnFocus } from '@/hooks/useFreshOnFocus';
+import { useLocale } from '@/hooks/useLocale';
+import { useRoundQuery } from '@/store/endpoints/courier';
+import { CodeSheet } from './CodeSheet';
+import { FailedDeliverySheet } from './FailedDeliverySheet';
+import { ParcelCard } from './ParcelCard';
+import { usePolling } from './usePolling';
+
+export function CourierScreen(): ReactNode {
+  const { t } = useLocale();
+  const query = useFreshOnFocus(useRoundQuery(undefined, usePolling()));
+  const refreshControl = usePullToRefresh(query);
+  const [deliveringId, setDeliveringId] = useState<string>();
+  const [failedId, setFailedId] = useState<string>();
+  const parcels = query.currentData?.items ?? [];
+  const delivering = parcels.find((parcel) => parcel.id === deliveringId);
+
+  return (
+    <Screen title={t('courier.title')} body="fixed" query={query}>
+      <FlashList
+        data={byVillage(parcels).flatMap((village) => [village, ...village.parcels])}
+        keyExtractor={(row) => row.id}
+        getItemType={(row) => ('parcels' in row ? 'village' : 'parcel')}
+        renderItem={({ item: row }) =>
+          'parcels' in row ? (
+            <VillageHeading village={row} />
+          ) : (
+            <ParcelCard parcel={row} onEnterCode={() => setDeliveringId(row.id)} onFail={() => setFailedId(row.id)} />
+          )
+        }
+        ListHeaderComponent={query.currentData && <Totals round={query.currentData} />}
+        ListEmptyComponent={
+          <QueryState query={query}>
+            {() => <EmptyState icon="cube-outline" title={t('courier.empty')} hint={t('courier.emptyHint')} />}
+          </QueryState>
+        }
+        refreshControl={refreshControl}
+        contentContainerStyle={styles.content}
+      />
+      {delivering && <CodeSheet parcel={delivering} onClose={() => setDeliveringId(undefined)} />}
+      {failedId && <FailedDeliverySheet orderId={failedId} onClose={() => setFailedId(undefined)} />}
+    </Screen>
+  );
+}
+
+function Totals({ round }: { round: Round }): ReactNode {
+  const { t } = useLocale();
+  const tiles = [
+    { label: t('courier.toDeliver'), figure: String(round.items.length) },
+    { label: t('courier.collectedToday'), figure: formatRupees(round.collectedTodayPaise) },
+    { label: t('courier.cashInHand'), figure: formatRupees(round.cashInHandPaise) },
+  ];
+  return (
+    <Row style={styles.tiles}>
+      {tiles.map(({ label, figure }) => (
+        <Card key={label} variant="cream" style={styles.tile}>
+          <Text variant="caption" color="muted" align="center">{label}</Text>
+          <Text variant="price" color="brown" align="center">{figure}</Text>
+        </Card>
+      ))}
+    </Row>
+  );
+}
+
+function VillageHeading({ village }: { village: Village<Parcel> }): ReactNode {
+  const { t } = useLocale();
+  return (
+    <SectionHeader title={village.name} style={styles.village}>
+      <Text color="muted">{`${village.pin} · ${t('courier.parcels', { count: village.parcels.length })}`}</Text>
+    </SectionHeader>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: layout.gutter },
+  tiles: { alignItems: 'stretch' },
+  tile: { flexGrow: 1, flexShrink: 1, gap: 0, paddingHorizontal: space.sm },
+  village: { marginTop: space.xl },
+});
