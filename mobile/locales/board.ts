@@ -67,7 +67,8 @@ export const board = strings({
       inStock: '{{units}} in stock',
       short: '{{name}}: only {{units}} can be sold.',
       remove: 'Remove {{name}}',
-      largeCash: 'This is over the {{limit}} that the app takes on delivery. Make sure that the farmer will have the money ready.',
+      largeCash:
+        'This is over the {{limit}} that the app takes on delivery. Make sure that the farmer will have the money ready.',
       toPay: 'To pay on delivery',
       submit: 'Place order',
       done: 'Order {{number}} is placed.',
@@ -92,7 +93,8 @@ export const board = strings({
         failed: 'Refused again. Call the buyer and pay them another way.',
       },
       byHand: 'Paid by hand',
-      byHandHint: 'Save this only after {{amount}} has reached the buyer. They will see the number.',
+      byHandHint:
+        'Save this only after {{amount}} has reached the buyer. They will see the number.',
       byHandField: 'UPI, bank or receipt number',
     },
   },
@@ -162,7 +164,8 @@ export const board = strings({
       inStock: 'स्टॉक में {{units}}',
       short: '{{name}}: सिर्फ़ {{units}} बेच सकते हैं।',
       remove: '{{name}} हटाएँ',
-      largeCash: 'ऐप में डिलीवरी पर {{limit}} तक ही लिए जाते हैं, यह उससे ज़्यादा है। पक्का कर लें कि किसान रकम तैयार रखेंगे।',
+      largeCash:
+        'ऐप में डिलीवरी पर {{limit}} तक ही लिए जाते हैं, यह उससे ज़्यादा है। पक्का कर लें कि किसान रकम तैयार रखेंगे।',
       toPay: 'डिलीवरी पर देना है',
       submit: 'ऑर्डर करें',
       done: 'ऑर्डर {{number}} लग गया।',

@@ -37,9 +37,7 @@ export async function cancelAllOrders(tx: Tx, userId: string, now: Date): Promis
   const open = await tx
     .select()
     .from(orders)
-    .where(
-      and(eq(orders.userId, userId), inArray(orders.status, stillInShop)),
-    )
+    .where(and(eq(orders.userId, userId), inArray(orders.status, stillInShop)))
     .orderBy(orders.id)
     .for('no key update');
   const units = [];

@@ -44,25 +44,47 @@ export function AssignSheet({ orders, onDone, onClose }: Props): ReactNode {
       footer={
         <>
           <ProblemNotice error={error} />
-          <Button needsNetwork label={t('common.save')} disabled={courierId === undefined} loading={isLoading} onPress={save} />
+          <Button
+            needsNetwork
+            label={t('common.save')}
+            disabled={courierId === undefined}
+            loading={isLoading}
+            onPress={save}
+          />
         </>
       }
     >
       <QueryState
         query={couriers}
-        empty={<EmptyState icon="people-outline" title={t('board.courier.empty')} hint={t('board.courier.emptyHint')} action={{ label: t('board.courier.openTeam'), onPress: openTeam }} />}
+        empty={
+          <EmptyState
+            icon="people-outline"
+            title={t('board.courier.empty')}
+            hint={t('board.courier.emptyHint')}
+            action={{ label: t('board.courier.openTeam'), onPress: openTeam }}
+          />
+        }
       >
         {({ items }) =>
           items
             .filter((courier) => courier.isActive)
             .map((courier) => (
-              <ChoiceRow key={courier.id} title={nameOf(courier)} hint={t('board.courier.parcels', { count: courier.openParcels })}
-                selected={courier.id === courierId} onPress={() => setCourierId(courier.id)} />
+              <ChoiceRow
+                key={courier.id}
+                title={nameOf(courier)}
+                hint={t('board.courier.parcels', { count: courier.openParcels })}
+                selected={courier.id === courierId}
+                onPress={() => setCourierId(courier.id)}
+              />
             ))
         }
       </QueryState>
       {orders.some((order) => order.courierId) && (
-        <ChoiceRow title={t('board.courier.none')} selected={courierId === null} onPress={() => setCourierId(null)} />
+        <ChoiceRow
+          title={t('board.courier.none')}
+          selected={courierId === null}
+          onPress={() => setCourierId(null)}
+        />
       )}
     </Sheet>
   );

@@ -39,18 +39,40 @@ export function BoardCard({ order, isSelected, onToggle, onEnterCode }: Props): 
       onPress={() => router.push(`/staff/order/${id}`)}
       rows={[
         { label: t('board.buyer'), value: address.name },
-        { label: t('board.place'), value: [address.line, address.district].filter(Boolean).join(', ') },
+        {
+          label: t('board.place'),
+          value: [address.line, address.district].filter(Boolean).join(', '),
+        },
         { label: t('orders.items'), value: contents },
-        { label: t('board.amount'), value: `${formatRupees(order.totalPaise)} · ${t(`orders.paymentState.${order.paymentState}`)}` },
+        {
+          label: t('board.amount'),
+          value: `${formatRupees(order.totalPaise)} · ${t(`orders.paymentState.${order.paymentState}`)}`,
+        },
         { label: t('board.expected'), value: isOpen(status) && !isOverdue ? expected : null },
         { label: t('board.courier.title'), value: courier ? nameOf(courier) : noCourier },
       ]}
     >
-      {isOverdue && <IconLine icon="alert-circle-outline" color="red" text={t('orders.late', { date: expected })} />}
+      {isOverdue && (
+        <IconLine
+          icon="alert-circle-outline"
+          color="red"
+          text={t('orders.late', { date: expected })}
+        />
+      )}
       {isOpen(status) && (
         <Row style={styles.actions}>
-          <Touchable role="checkbox" aria-checked={isSelected} aria-label={t('board.select', { number })} onPress={onToggle} style={styles.checkbox}>
-            <Icon name={isSelected ? 'checkbox' : 'square-outline'} size={24} color={isSelected ? 'green' : 'inputOutline'} />
+          <Touchable
+            role="checkbox"
+            aria-checked={isSelected}
+            aria-label={t('board.select', { number })}
+            onPress={onToggle}
+            style={styles.checkbox}
+          >
+            <Icon
+              name={isSelected ? 'checkbox' : 'square-outline'}
+              size={24}
+              color={isSelected ? 'green' : 'inputOutline'}
+            />
           </Touchable>
           <View style={styles.step}>
             <NextStepButton key={id} compact order={order} onEnterCode={onEnterCode} />

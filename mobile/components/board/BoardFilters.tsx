@@ -32,7 +32,8 @@ export function BoardFilters({ shown, onShow, typed, onType }: Props): ReactNode
   const counts: Partial<Record<Shown, number>> = data ?? {};
 
   const labelOf = (view: Shown): string => {
-    const name = view === 'all' || view === 'overdue' ? t(`board.views.${view}`) : t(`orders.status.${view}`);
+    const name =
+      view === 'all' || view === 'overdue' ? t(`board.views.${view}`) : t(`orders.status.${view}`);
     return view in counts ? `${name} (${counts[view]})` : name;
   };
 
@@ -45,7 +46,13 @@ export function BoardFilters({ shown, onShow, typed, onType }: Props): ReactNode
         {views
           .filter((view) => view !== 'overdue' || view === shown || counts.overdue)
           .map((view) => (
-            <Chip key={view} label={labelOf(view)} icon={view === 'overdue' ? 'alert-circle-outline' : undefined} selected={view === shown} onPress={() => onShow(view)} />
+            <Chip
+              key={view}
+              label={labelOf(view)}
+              icon={view === 'overdue' ? 'alert-circle-outline' : undefined}
+              selected={view === shown}
+              onPress={() => onShow(view)}
+            />
           ))}
       </ChipRow>
     </>

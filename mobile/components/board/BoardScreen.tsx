@@ -30,13 +30,18 @@ export function BoardScreen({ status }: { status?: string }): ReactNode {
   const filter = { status: shown === 'all' ? undefined : shown, query: search };
   const query = useFreshOnFocus(useBoardInfiniteQuery({ query: filter }, usePolling()));
 
-  const open = (query.currentData?.pages ?? []).flatMap((page) => page.items).filter((order) => isOpen(order.status));
+  const open = (query.currentData?.pages ?? [])
+    .flatMap((page) => page.items)
+    .filter((order) => isOpen(order.status));
   const selected = open.filter((order) => selectedIds.includes(order.id));
   const delivering = open.find((order) => order.id === deliveringId);
 
-  const select = (orders: StaffOrder[]): void => setSelectedIds(orders.slice(0, MAX_BULK_ORDERS).map((order) => order.id));
+  const select = (orders: StaffOrder[]): void =>
+    setSelectedIds(orders.slice(0, MAX_BULK_ORDERS).map((order) => order.id));
   const toggle = (order: StaffOrder): void =>
-    select(selected.includes(order) ? selected.filter((other) => other !== order) : [...selected, order]);
+    select(
+      selected.includes(order) ? selected.filter((other) => other !== order) : [...selected, order],
+    );
   const show = (view: Shown): void => {
     setTyped('');
     select([]);
@@ -48,11 +53,25 @@ export function BoardScreen({ status }: { status?: string }): ReactNode {
       wide
       body="fixed"
       title={t('board.title')}
-      actions={<IconButton icon="add-circle-outline" color="green" label={t('board.phoneOrder.title')} onPress={() => router.push('/staff/phone-order')} />}
+      actions={
+        <IconButton
+          icon="add-circle-outline"
+          color="green"
+          label={t('board.phoneOrder.title')}
+          onPress={() => router.push('/staff/phone-order')}
+        />
+      }
       header={<BoardFilters shown={shown} onShow={show} typed={typed} onType={setTyped} />}
-      footer={selected.length > 0 && (
-        <BulkBar selected={selected} selectable={open.slice(0, MAX_BULK_ORDERS)} onSelect={select} onDone={report} />
-      )}
+      footer={
+        selected.length > 0 && (
+          <BulkBar
+            selected={selected}
+            selectable={open.slice(0, MAX_BULK_ORDERS)}
+            onSelect={select}
+            onDone={report}
+          />
+        )
+      }
     >
       <PagedList
         key={shown}
@@ -60,7 +79,12 @@ export function BoardScreen({ status }: { status?: string }): ReactNode {
         skeletonHeight={230}
         minItemWidth={320}
         renderItem={(order) => (
-          <BoardCard order={order} isSelected={selected.includes(order)} onToggle={() => toggle(order)} onEnterCode={() => setDeliveringId(order.id)} />
+          <BoardCard
+            order={order}
+            isSelected={selected.includes(order)}
+            onToggle={() => toggle(order)}
+            onEnterCode={() => setDeliveringId(order.id)}
+          />
         )}
         empty={
           search ? (
@@ -70,7 +94,9 @@ export function BoardScreen({ status }: { status?: string }): ReactNode {
           )
         }
       />
-      {delivering && <StaffCodeSheet order={delivering} onClose={() => setDeliveringId(undefined)} />}
+      {delivering && (
+        <StaffCodeSheet order={delivering} onClose={() => setDeliveringId(undefined)} />
+      )}
       {reportSheet}
     </Screen>
   );

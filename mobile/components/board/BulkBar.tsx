@@ -25,7 +25,9 @@ export function BulkBar({ selected, selectable, onSelect, onDone }: Props): Reac
   const { t } = useLocale();
   const [moveOrders, { isLoading, error }] = useMoveOrdersMutation();
   const [isAssigning, setIsAssigning] = useState(false);
-  const shared = movableTogether.find((status) => selected.every((order) => order.status === status));
+  const shared = movableTogether.find((status) =>
+    selected.every((order) => order.status === status),
+  );
 
   const moveOn = async (from: (typeof movableTogether)[number]): Promise<void> => {
     const ids = selected.map((order) => order.id);
@@ -42,10 +44,15 @@ export function BulkBar({ selected, selectable, onSelect, onDone }: Props): Reac
           <>
             <ProblemNotice error={error} />
             <Row spread wrap>
-              <Text variant="strong" aria-live="polite">{t('board.selected', { count: selected.length })}</Text>
+              <Text variant="strong" aria-live="polite">
+                {t('board.selected', { count: selected.length })}
+              </Text>
               <Row gap="xl">
                 {selected.length < selectable.length && (
-                  <LinkText label={t('board.selectAll', { count: selectable.length })} onPress={() => onSelect(selectable)} />
+                  <LinkText
+                    label={t('board.selectAll', { count: selectable.length })}
+                    onPress={() => onSelect(selectable)}
+                  />
                 )}
                 <LinkText label={t('board.clearSelection')} onPress={() => onSelect([])} />
               </Row>
@@ -53,12 +60,23 @@ export function BulkBar({ selected, selectable, onSelect, onDone }: Props): Reac
           </>
         }
       >
-        <Button variant="secondary" label={t('board.courier.assign')} onPress={() => setIsAssigning(true)} />
+        <Button
+          variant="secondary"
+          label={t('board.courier.assign')}
+          onPress={() => setIsAssigning(true)}
+        />
         {shared && (
-          <Button needsNetwork label={`${t(`board.steps.${nextStep[shared]}`)} (${selected.length})`} loading={isLoading} onPress={() => moveOn(shared)} />
+          <Button
+            needsNetwork
+            label={`${t(`board.steps.${nextStep[shared]}`)} (${selected.length})`}
+            loading={isLoading}
+            onPress={() => moveOn(shared)}
+          />
         )}
       </ActionBar>
-      {isAssigning && <AssignSheet orders={selected} onDone={onDone} onClose={() => setIsAssigning(false)} />}
+      {isAssigning && (
+        <AssignSheet orders={selected} onDone={onDone} onClose={() => setIsAssigning(false)} />
+      )}
     </>
   );
 }

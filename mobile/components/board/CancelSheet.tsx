@@ -15,7 +15,10 @@ import { useMoveOrderMutation } from '@/store/endpoints/board';
 
 const CancelForm = z
   .object({ choice: z.enum([...cancelReasons, 'other']), words: CancelReason })
-  .refine(({ choice, words }) => choice !== 'other' || words, { path: ['words'], ...because('required') })
+  .refine(({ choice, words }) => choice !== 'other' || words, {
+    path: ['words'],
+    ...because('required'),
+  })
   .transform(({ choice, words }) => ({ reason: choice === 'other' ? words : choice }));
 
 interface Props {
@@ -32,13 +35,32 @@ export function CancelSheet({ order: { id, refundablePaise }, onClose }: Props):
     ...cancelReasons.map((value) => ({ value, label: t(`orders.reasons.${value}`) })),
     { value: 'other', label: t('board.cancel.other') },
   ];
-  const effect = refundablePaise > 0 ? t('board.cancel.refunds', { amount: formatRupees(refundablePaise) }) : t('board.cancel.restocks');
+  const effect =
+    refundablePaise > 0
+      ? t('board.cancel.refunds', { amount: formatRupees(refundablePaise) })
+      : t('board.cancel.restocks');
 
   return (
-    <EditorSheet title={t('orders.cancel.title')} form={form} saveLabel={t('orders.cancel.confirm')} savedMessage={t('orders.cancel.done')}
-      onSave={({ reason }) => move({ params: { id }, body: { status: 'cancelled', reason } }).unwrap()} onClose={onClose}>
-      <ChipsField control={form.control} name="choice" label={t('board.cancel.reason')} choose="one" options={options} />
-      {choice === 'other' && <TextField multiline control={form.control} name="words" label={t('board.cancel.words')} />}
+    <EditorSheet
+      title={t('orders.cancel.title')}
+      form={form}
+      saveLabel={t('orders.cancel.confirm')}
+      savedMessage={t('orders.cancel.done')}
+      onSave={({ reason }) =>
+        move({ params: { id }, body: { status: 'cancelled', reason } }).unwrap()
+      }
+      onClose={onClose}
+    >
+      <ChipsField
+        control={form.control}
+        name="choice"
+        label={t('board.cancel.reason')}
+        choose="one"
+        options={options}
+      />
+      {choice === 'other' && (
+        <TextField multiline control={form.control} name="words" label={t('board.cancel.words')} />
+      )}
       <Notice tone="amber" text={effect} />
     </EditorSheet>
   );

@@ -15,11 +15,21 @@ export function nameOf({ name, phone }: Contact): string {
   return name || formatPhone(phone);
 }
 
-export function ContactRow({ contact, caption }: { contact: Contact; caption?: string }): ReactNode {
+export function ContactRow({
+  contact,
+  caption,
+}: {
+  contact: Contact;
+  caption?: string;
+}): ReactNode {
   return (
     <Row>
       <View style={styles.words}>
-        {caption ? <Text variant="caption" color="muted">{caption}</Text> : null}
+        {caption ? (
+          <Text variant="caption" color="muted">
+            {caption}
+          </Text>
+        ) : null}
         {contact.name ? <Text variant="strong">{contact.name}</Text> : null}
         <Text color="muted">{formatPhone(contact.phone)}</Text>
       </View>

@@ -31,11 +31,15 @@ export function DeliveryPanel({ order }: { order: StaffOrder }): ReactNode {
       <OrderSection title={t('orders.address')}>
         <Card>
           <Row>
-            <View style={styles.address}><AddressText address={address} /></View>
+            <View style={styles.address}>
+              <AddressText address={address} />
+            </View>
             {address.phone ? <CallButton name={address.name} phone={address.phone} /> : null}
           </Row>
           {!buyer && <Text color="muted">{t('board.accountDeleted')}</Text>}
-          {buyer && buyer.phone !== address.phone && <ContactRow contact={buyer} caption={t('board.orderedBy')} />}
+          {buyer && buyer.phone !== address.phone && (
+            <ContactRow contact={buyer} caption={t('board.orderedBy')} />
+          )}
         </Card>
       </OrderSection>
       {(courier || isOpen(status)) && (
@@ -45,14 +49,19 @@ export function DeliveryPanel({ order }: { order: StaffOrder }): ReactNode {
             {isOpen(status) && (
               <Row spread>
                 {!courier && <Text color="muted">{t('board.courier.none')}</Text>}
-                <LinkText label={t(courier ? 'board.courier.change' : 'board.courier.assign')} onPress={() => setIsAssigning(true)} />
+                <LinkText
+                  label={t(courier ? 'board.courier.change' : 'board.courier.assign')}
+                  onPress={() => setIsAssigning(true)}
+                />
               </Row>
             )}
           </Card>
           {status === 'out_for_delivery' && <AtTheDoor order={order} />}
         </OrderSection>
       )}
-      {isAssigning && <AssignSheet orders={[order]} onDone={report} onClose={() => setIsAssigning(false)} />}
+      {isAssigning && (
+        <AssignSheet orders={[order]} onDone={report} onClose={() => setIsAssigning(false)} />
+      )}
       {reportSheet}
     </>
   );
@@ -65,10 +74,17 @@ function AtTheDoor({ order: { id, codeTriesLeft } }: { order: StaffOrder }): Rea
     <>
       {codeTriesLeft === 0 && <Notice tone="red" text={t('courier.code.locked')} />}
       {codeTriesLeft > 0 && codeTriesLeft < DELIVERY_CODE_TRIES && (
-        <Notice tone="amber" text={`${t('orders.code.title')}: ${t('courier.code.triesLeft', { count: codeTriesLeft })}`} />
+        <Notice
+          tone="amber"
+          text={`${t('orders.code.title')}: ${t('courier.code.triesLeft', { count: codeTriesLeft })}`}
+        />
       )}
       <NewCodeButton orderId={id} />
-      <Button variant="secondary" label={t('courier.fail.button')} onPress={() => setHasFailed(true)} />
+      <Button
+        variant="secondary"
+        label={t('courier.fail.button')}
+        onPress={() => setHasFailed(true)}
+      />
       {hasFailed && <FailedDeliverySheet orderId={id} onClose={() => setHasFailed(false)} />}
     </>
   );

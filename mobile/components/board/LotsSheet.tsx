@@ -19,11 +19,22 @@ export function LotsSheet({ order: { id, items }, onClose }: Props): ReactNode {
     lots: items.map(({ productId, lotNumber }) => ({ productId, lotNumber: lotNumber ?? '' })),
   });
   return (
-    <EditorSheet title={t('board.lots.title')} form={form} onSave={(body) => save({ params: { id }, body }).unwrap()} onClose={onClose}>
+    <EditorSheet
+      title={t('board.lots.title')}
+      form={form}
+      onSave={(body) => save({ params: { id }, body }).unwrap()}
+      onClose={onClose}
+    >
       <Text color="muted">{t('board.lots.hint')}</Text>
       {items.map(({ productId, name, packSize }, index) => (
-        <TextField key={productId} control={form.control} name={`lots.${index}.lotNumber`}
-          label={[local(name), packSize].filter(Boolean).join(', ')} autoCapitalize="characters" autoCorrect={false} />
+        <TextField
+          key={productId}
+          control={form.control}
+          name={`lots.${index}.lotNumber`}
+          label={[local(name), packSize].filter(Boolean).join(', ')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
       ))}
     </EditorSheet>
   );

@@ -13,7 +13,11 @@ interface Props {
   compact?: boolean;
 }
 
-export function NextStepButton({ order: { id, number, status }, onEnterCode, compact }: Props): ReactNode {
+export function NextStepButton({
+  order: { id, number, status },
+  onEnterCode,
+  compact,
+}: Props): ReactNode {
   const { t } = useLocale();
   const attempt = useAttempt();
   const [move, { isLoading }] = useMoveOrderMutation();
@@ -26,7 +30,13 @@ export function NextStepButton({ order: { id, number, status }, onEnterCode, com
       t('board.moved', { number, status: t(`orders.status.${next}`) }),
     );
   return (
-    <Button needsNetwork compact={compact} label={label} aria-label={`${label}: ${number}`} loading={isLoading}
-      onPress={next === 'delivered' ? onEnterCode : takeStep} />
+    <Button
+      needsNetwork
+      compact={compact}
+      label={label}
+      aria-label={`${label}: ${number}`}
+      loading={isLoading}
+      onPress={next === 'delivered' ? onEnterCode : takeStep}
+    />
   );
 }

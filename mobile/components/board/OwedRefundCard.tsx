@@ -32,7 +32,10 @@ export function OwedRefundCard({ refund, onPaidByHand }: Props): ReactNode {
       tag={<Pill label={t(`board.refunds.${state}`)} tone={tones[state]} />}
       onPress={number ? () => router.push(`/staff/order/${subjectId}`) : undefined}
       rows={[
-        { label: t('board.refunds.for'), value: number ? t('orders.number', { number }) : t('board.refunds.recharge') },
+        {
+          label: t('board.refunds.for'),
+          value: number ? t('orders.number', { number }) : t('board.refunds.recharge'),
+        },
         { label: t('board.refunds.since'), value: dates.dateTime(refund.createdAt) },
         { label: t('board.refunds.reference'), value: refund.reference },
       ]}
@@ -40,7 +43,14 @@ export function OwedRefundCard({ refund, onPaidByHand }: Props): ReactNode {
       {buyer && <ContactRow contact={buyer} />}
       {isStuck && (
         <Pair>
-          {state === 'refused' && <Button compact variant="secondary" label={t('board.refunds.byHand')} onPress={onPaidByHand} />}
+          {state === 'refused' && (
+            <Button
+              compact
+              variant="secondary"
+              label={t('board.refunds.byHand')}
+              onPress={onPaidByHand}
+            />
+          )}
           <RetryButton key={id} id={id} />
         </Pair>
       )}
@@ -53,7 +63,16 @@ function RetryButton({ id }: { id: string }): ReactNode {
   const attempt = useAttempt();
   const [retry, { isLoading }] = useRetryRefundMutation();
   return (
-    <Button compact needsNetwork label={t('board.refunds.retry')} loading={isLoading}
-      onPress={() => attempt(retry({ params: { id } }).unwrap(), ({ status }) => t(`board.refunds.afterRetry.${status}`))} />
+    <Button
+      compact
+      needsNetwork
+      label={t('board.refunds.retry')}
+      loading={isLoading}
+      onPress={() =>
+        attempt(retry({ params: { id } }).unwrap(), ({ status }) =>
+          t(`board.refunds.afterRetry.${status}`),
+        )
+      }
+    />
   );
 }

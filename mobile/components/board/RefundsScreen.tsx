@@ -31,26 +31,61 @@ export function RefundsScreen(): ReactNode {
         header={
           <ChipRow>
             {views.map((view) => (
-              <Chip key={view} label={t(`board.refunds.${view}`)} selected={view === show} onPress={() => setShow(view)} />
+              <Chip
+                key={view}
+                label={t(`board.refunds.${view}`)}
+                selected={view === show}
+                onPress={() => setShow(view)}
+              />
             ))}
           </ChipRow>
         }
-        renderItem={(refund) => <OwedRefundCard refund={refund} onPaidByHand={() => setPaidByHand(refund)} />}
-        empty={<EmptyState icon="cash-outline" title={t(`board.refunds.empty.${show}`)} hint={t('board.refunds.emptyHint')} />}
+        renderItem={(refund) => (
+          <OwedRefundCard refund={refund} onPaidByHand={() => setPaidByHand(refund)} />
+        )}
+        empty={
+          <EmptyState
+            icon="cash-outline"
+            title={t(`board.refunds.empty.${show}`)}
+            hint={t('board.refunds.emptyHint')}
+          />
+        }
       />
-      {paidByHand && <PaidByHandSheet refund={paidByHand} onClose={() => setPaidByHand(undefined)} />}
+      {paidByHand && (
+        <PaidByHandSheet refund={paidByHand} onClose={() => setPaidByHand(undefined)} />
+      )}
     </Screen>
   );
 }
 
-function PaidByHandSheet({ refund: { id, amountPaise }, onClose }: { refund: OwedRefund; onClose: () => void }): ReactNode {
+function PaidByHandSheet({
+  refund: { id, amountPaise },
+  onClose,
+}: {
+  refund: OwedRefund;
+  onClose: () => void;
+}): ReactNode {
   const { t } = useLocale();
   const [record] = useRefundByHandMutation();
   const form = useZodForm(PaidByHand, { reference: '' });
   return (
-    <EditorSheet title={t('board.refunds.byHand')} form={form} onSave={(body) => record({ params: { id }, body }).unwrap()} onClose={onClose}>
-      <Notice tone="amber" text={t('board.refunds.byHandHint', { amount: formatRupees(amountPaise) })} />
-      <TextField control={form.control} name="reference" label={t('board.refunds.byHandField')} autoCapitalize="characters" autoCorrect={false} />
+    <EditorSheet
+      title={t('board.refunds.byHand')}
+      form={form}
+      onSave={(body) => record({ params: { id }, body }).unwrap()}
+      onClose={onClose}
+    >
+      <Notice
+        tone="amber"
+        text={t('board.refunds.byHandHint', { amount: formatRupees(amountPaise) })}
+      />
+      <TextField
+        control={form.control}
+        name="reference"
+        label={t('board.refunds.byHandField')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
     </EditorSheet>
   );
 }

@@ -41,44 +41,79 @@ export function StaffOrderScreen({ id }: { id: string }): ReactNode {
       wide
       title={t('orders.detailTitle')}
       query={query}
-      footer={order && isOpen(order.status) && (
-        <ActionBar amount={{ label: t(`orders.paymentState.${order.paymentState}`), paise: order.totalPaise }}>
-          <NextStepButton order={order} onEnterCode={() => setSheet('code')} />
-        </ActionBar>
-      )}
+      footer={
+        order &&
+        isOpen(order.status) && (
+          <ActionBar
+            amount={{
+              label: t(`orders.paymentState.${order.paymentState}`),
+              paise: order.totalPaise,
+            }}
+          >
+            <NextStepButton order={order} onEnterCode={() => setSheet('code')} />
+          </ActionBar>
+        )
+      }
     >
-      <QueryState query={query}>{(loaded) => <Details order={loaded} onOpen={setSheet} />}</QueryState>
+      <QueryState query={query}>
+        {(loaded) => <Details order={loaded} onOpen={setSheet} />}
+      </QueryState>
       {order && OpenSheet && <OpenSheet order={order} onClose={() => setSheet(undefined)} />}
     </Screen>
   );
 }
 
-function Details({ order, onOpen }: { order: StaffOrder; onOpen: (sheet: SheetName) => void }): ReactNode {
+function Details({
+  order,
+  onOpen,
+}: {
+  order: StaffOrder;
+  onOpen: (sheet: SheetName) => void;
+}): ReactNode {
   const { t } = useLocale();
   return (
-    <TwoColumns first={<>
-        <Card variant="gold">
-          <OrderHeading order={order} />
-          <ArrivalLine order={order} />
-          {order.byPhone && <IconLine icon="call-outline" text={t('board.byPhone')} />}
-        </Card>
-        <OrderSection title={t('orders.items')}>
-          <OrderLines items={order.items} />
-          {stillInShop.includes(order.status) && (
-            <Button compact variant="secondary" icon="create-outline" label={t('board.lots.title')} onPress={() => onOpen('lots')} />
+    <TwoColumns
+      first={
+        <>
+          <Card variant="gold">
+            <OrderHeading order={order} />
+            <ArrivalLine order={order} />
+            {order.byPhone && <IconLine icon="call-outline" text={t('board.byPhone')} />}
+          </Card>
+          <OrderSection title={t('orders.items')}>
+            <OrderLines items={order.items} />
+            {stillInShop.includes(order.status) && (
+              <Button
+                compact
+                variant="secondary"
+                icon="create-outline"
+                label={t('board.lots.title')}
+                onPress={() => onOpen('lots')}
+              />
+            )}
+          </OrderSection>
+          <DeliveryPanel order={order} />
+        </>
+      }
+      second={
+        <>
+          <OrderSection title={t('orders.progress')}>
+            <OrderTimeline events={order.events} />
+          </OrderSection>
+          <OrderSection title={t('orders.payment')}>
+            <OrderPayment order={order} />
+            <OrderSummary totals={order} />
+            <InvoiceLinks order={order} />
+          </OrderSection>
+          {isOpen(order.status) && (
+            <Button
+              variant="danger"
+              label={t('orders.cancel.button')}
+              onPress={() => onOpen('cancel')}
+            />
           )}
-        </OrderSection>
-        <DeliveryPanel order={order} />
-      </>} second={<>
-        <OrderSection title={t('orders.progress')}>
-          <OrderTimeline events={order.events} />
-        </OrderSection>
-        <OrderSection title={t('orders.payment')}>
-          <OrderPayment order={order} />
-          <OrderSummary totals={order} />
-          <InvoiceLinks order={order} />
-        </OrderSection>
-        {isOpen(order.status) && <Button variant="danger" label={t('orders.cancel.button')} onPress={() => onOpen('cancel')} />}
-      </>} />
+        </>
+      }
+    />
   );
 }

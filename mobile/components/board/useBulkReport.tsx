@@ -18,24 +18,41 @@ export function useBulkReport(): [report: BulkReport, sheet: ReactNode] {
   const [outcomes, setOutcomes] = useState<Outcome[]>();
 
   const report: BulkReport = (orders, { results }) => {
-    if (results.every(({ refusal }) => !refusal)) return toast(t('board.bulkDone', { count: results.length }));
+    if (results.every(({ refusal }) => !refusal))
+      return toast(t('board.bulkDone', { count: results.length }));
     const numbers = new Map(orders.map(({ id, number }) => [id, number]));
     setOutcomes(results.map((result) => ({ ...result, number: numbers.get(result.id) })));
   };
-  return [report, outcomes && <OutcomesSheet outcomes={outcomes} onClose={() => setOutcomes(undefined)} />];
+  return [
+    report,
+    outcomes && <OutcomesSheet outcomes={outcomes} onClose={() => setOutcomes(undefined)} />,
+  ];
 }
 
-function OutcomesSheet({ outcomes, onClose }: { outcomes: Outcome[]; onClose: () => void }): ReactNode {
+function OutcomesSheet({
+  outcomes,
+  onClose,
+}: {
+  outcomes: Outcome[];
+  onClose: () => void;
+}): ReactNode {
   const { t } = useLocale();
   const problemText = useProblemText();
   const done = outcomes.filter(({ refusal }) => !refusal).map(({ number }) => number);
   return (
-    <Sheet title={t('board.bulkPartly', { done: done.length, all: outcomes.length })} onClose={onClose}
-      footer={<Button label={t('common.done')} onPress={onClose} />}>
+    <Sheet
+      title={t('board.bulkPartly', { done: done.length, all: outcomes.length })}
+      onClose={onClose}
+      footer={<Button label={t('common.done')} onPress={onClose} />}
+    >
       {outcomes.map(({ id, number, refusal }) =>
-        refusal ? <Notice key={id} tone="red" text={`${number}: ${problemText({ code: refusal })}`} /> : null,
+        refusal ? (
+          <Notice key={id} tone="red" text={`${number}: ${problemText({ code: refusal })}`} />
+        ) : null,
       )}
-      {done.length > 0 && <Notice tone="green" text={`${t('board.bulkUpdated')}: ${done.join(', ')}`} />}
+      {done.length > 0 && (
+        <Notice tone="green" text={`${t('board.bulkUpdated')}: ${done.join(', ')}`} />
+      )}
     </Sheet>
   );
 }

@@ -7,7 +7,13 @@ import { useLocale } from '@/hooks/useLocale';
 export function CallButton({ name, phone }: { name: string; phone: string }): ReactNode {
   const { t } = useLocale();
   return (
-    <Button compact variant="secondary" icon="call-outline" label={t('orders.call')}
-      aria-label={t('orders.callNamed', { name: name || formatPhone(phone) })} onPress={() => call(phone)} />
+    <Button
+      compact
+      variant="secondary"
+      icon="call-outline"
+      label={t('orders.call')}
+      aria-label={t('orders.callNamed', { name: name || formatPhone(phone) })}
+      onPress={() => call(phone)}
+    />
   );
 }

@@ -13,12 +13,16 @@ export function CashDue({ paise }: { paise: number }): ReactNode {
   return paise > 0 ? (
     <Row accessible wrap style={[styles.strip, styles.due]}>
       <Icon name="cash-outline" size={24} color="brown" />
-      <Text variant="amount" color="brown">{t('courier.collect', { amount: formatRupees(paise) })}</Text>
+      <Text variant="amount" color="brown">
+        {t('courier.collect', { amount: formatRupees(paise) })}
+      </Text>
     </Row>
   ) : (
     <Row accessible wrap style={[styles.strip, styles.paid]}>
       <Icon name="checkmark-circle-outline" size={24} color="green" />
-      <Text variant="amount" color="green">{t('courier.paid')}</Text>
+      <Text variant="amount" color="green">
+        {t('courier.paid')}
+      </Text>
       <Text color="green">{t('courier.paidHint')}</Text>
     </Row>
   );

@@ -51,16 +51,29 @@ function CodeEntry({ parcel, onClose }: Props): ReactNode {
       title={t('courier.code.title', { number })}
       onClose={onClose}
       footer={
-        <Button needsNetwork label={t('courier.code.submit')} disabled={field.value.length < DELIVERY_CODE_LENGTH} loading={isSubmitting} onPress={submit} />
+        <Button
+          needsNetwork
+          label={t('courier.code.submit')}
+          disabled={field.value.length < DELIVERY_CODE_LENGTH}
+          loading={isSubmitting}
+          onPress={submit}
+        />
       }
     >
       <CashDue paise={collectPaise} />
       <Text align="center">{t('courier.code.hint', { name: addressSnapshot.name })}</Text>
-      <CodeBoxes label={t('courier.code.label')} length={DELIVERY_CODE_LENGTH} value={field.value} onChange={field.onChange} />
+      <CodeBoxes
+        label={t('courier.code.label')}
+        length={DELIVERY_CODE_LENGTH}
+        value={field.value}
+        onChange={field.onChange}
+      />
       {error ? (
         <ProblemNotice error={error} />
       ) : (
-        <Text color="muted" align="center">{t('courier.code.triesLeft', { count: codeTriesLeft })}</Text>
+        <Text color="muted" align="center">
+          {t('courier.code.triesLeft', { count: codeTriesLeft })}
+        </Text>
       )}
     </Sheet>
   );
@@ -71,10 +84,18 @@ function CodeLocked({ parcel: { id, number }, onClose }: Props): ReactNode {
   const isStaff = useUser()?.role === 'staff';
   const shopPhone = useShop()?.supportPhone;
   const callShop = shopPhone ? (
-    <Button icon="call-outline" label={t('courier.code.callShop')} onPress={() => call(shopPhone)} />
+    <Button
+      icon="call-outline"
+      label={t('courier.code.callShop')}
+      onPress={() => call(shopPhone)}
+    />
   ) : null;
   return (
-    <Sheet title={t('courier.code.title', { number })} onClose={onClose} footer={isStaff ? <NewCodeButton orderId={id} /> : callShop}>
+    <Sheet
+      title={t('courier.code.title', { number })}
+      onClose={onClose}
+      footer={isStaff ? <NewCodeButton orderId={id} /> : callShop}
+    >
       <Notice tone="red" text={t('courier.code.locked')} />
     </Sheet>
   );

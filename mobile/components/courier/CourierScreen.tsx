@@ -40,20 +40,32 @@ export function CourierScreen(): ReactNode {
           'parcels' in row ? (
             <VillageHeading village={row} />
           ) : (
-            <ParcelCard parcel={row} onEnterCode={() => setDeliveringId(row.id)} onFail={() => setFailedId(row.id)} />
+            <ParcelCard
+              parcel={row}
+              onEnterCode={() => setDeliveringId(row.id)}
+              onFail={() => setFailedId(row.id)}
+            />
           )
         }
         ListHeaderComponent={query.currentData && <Totals round={query.currentData} />}
         ListEmptyComponent={
           <QueryState query={query}>
-            {() => <EmptyState icon="cube-outline" title={t('courier.empty')} hint={t('courier.emptyHint')} />}
+            {() => (
+              <EmptyState
+                icon="cube-outline"
+                title={t('courier.empty')}
+                hint={t('courier.emptyHint')}
+              />
+            )}
           </QueryState>
         }
         refreshControl={refreshControl}
         contentContainerStyle={styles.content}
       />
       {delivering && <CodeSheet parcel={delivering} onClose={() => setDeliveringId(undefined)} />}
-      {failedId && <FailedDeliverySheet orderId={failedId} onClose={() => setFailedId(undefined)} />}
+      {failedId && (
+        <FailedDeliverySheet orderId={failedId} onClose={() => setFailedId(undefined)} />
+      )}
     </Screen>
   );
 }
@@ -69,8 +81,12 @@ function Totals({ round }: { round: Round }): ReactNode {
     <Row style={styles.tiles}>
       {tiles.map(({ label, figure }) => (
         <Card key={label} variant="cream" style={styles.tile}>
-          <Text variant="caption" color="muted" align="center">{label}</Text>
-          <Text variant="price" color="brown" align="center">{figure}</Text>
+          <Text variant="caption" color="muted" align="center">
+            {label}
+          </Text>
+          <Text variant="price" color="brown" align="center">
+            {figure}
+          </Text>
         </Card>
       ))}
     </Row>

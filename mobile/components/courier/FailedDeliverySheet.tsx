@@ -17,10 +17,23 @@ export function FailedDeliverySheet({ orderId, onClose }: Props): ReactNode {
   const [fail] = useFailDeliveryMutation();
   const form = useZodForm(FailedDelivery, { reason: undefined });
   return (
-    <EditorSheet title={t('courier.fail.button')} form={form} savedMessage={t('courier.fail.done')}
-      onSave={(body) => fail({ params: { id: orderId }, body }).unwrap()} onClose={onClose}>
-      <ChipsField control={form.control} name="reason" label={t('courier.fail.title')} choose="one"
-        options={failedDeliveryReasons.map((value) => ({ value, label: t(`orders.reasons.${value}`) }))} />
+    <EditorSheet
+      title={t('courier.fail.button')}
+      form={form}
+      savedMessage={t('courier.fail.done')}
+      onSave={(body) => fail({ params: { id: orderId }, body }).unwrap()}
+      onClose={onClose}
+    >
+      <ChipsField
+        control={form.control}
+        name="reason"
+        label={t('courier.fail.title')}
+        choose="one"
+        options={failedDeliveryReasons.map((value) => ({
+          value,
+          label: t(`orders.reasons.${value}`),
+        }))}
+      />
     </EditorSheet>
   );
 }

@@ -9,7 +9,14 @@ export function NewCodeButton({ orderId }: { orderId: string }): ReactNode {
   const attempt = useAttempt();
   const [reissue, { isLoading }] = useReissueCodeMutation();
   return (
-    <Button variant="secondary" needsNetwork label={t('courier.code.reissue')} loading={isLoading}
-      onPress={() => attempt(reissue({ params: { id: orderId } }).unwrap(), () => t('courier.code.reissued'))} />
+    <Button
+      variant="secondary"
+      needsNetwork
+      label={t('courier.code.reissue')}
+      loading={isLoading}
+      onPress={() =>
+        attempt(reissue({ params: { id: orderId } }).unwrap(), () => t('courier.code.reissued'))
+      }
+    />
   );
 }

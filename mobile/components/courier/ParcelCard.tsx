@@ -34,14 +34,23 @@ export function ParcelCard({ parcel, onEnterCode, onFail }: Props): ReactNode {
         </View>
         <CallButton name={name} phone={phone} />
       </Row>
-      <IconLine icon="location-outline" color="text" text={[landmark, line, district].filter(Boolean).join(', ')} />
+      <IconLine
+        icon="location-outline"
+        color="text"
+        text={[landmark, line, district].filter(Boolean).join(', ')}
+      />
       <IconLine icon="cube-outline" text={contents} />
       <CashDue paise={parcel.collectPaise} />
       {parcel.status === 'shipped' ? (
         <StartButton key={parcel.id} id={parcel.id} />
       ) : (
         <Row gap="lg">
-          <LinkText color="red" label={t('courier.fail.button')} onPress={onFail} style={styles.link} />
+          <LinkText
+            color="red"
+            label={t('courier.fail.button')}
+            onPress={onFail}
+            style={styles.link}
+          />
           <Button label={t('courier.enterCode')} onPress={onEnterCode} style={styles.fill} />
         </Row>
       )}
@@ -54,8 +63,13 @@ function StartButton({ id }: { id: string }): ReactNode {
   const attempt = useAttempt();
   const [setOut, { isLoading }] = useSetOutMutation();
   return (
-    <Button variant="secondary" needsNetwork label={t('courier.start')} loading={isLoading}
-      onPress={() => attempt(setOut({ params: { id } }).unwrap(), () => t('courier.started'))} />
+    <Button
+      variant="secondary"
+      needsNetwork
+      label={t('courier.start')}
+      loading={isLoading}
+      onPress={() => attempt(setOut({ params: { id } }).unwrap(), () => t('courier.started'))}
+    />
   );
 }
 

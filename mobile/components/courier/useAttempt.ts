@@ -2,7 +2,10 @@ import { useToast } from '@/components/ui/Toast';
 import { useProblemText } from '@/hooks/useProblemText';
 
 /** For a one-tap action, which has no form to show its error: a toast says how it went. */
-export function useAttempt(): <Reply>(call: Promise<Reply>, sayDone: (reply: Reply) => string) => Promise<void> {
+export function useAttempt(): <Reply>(
+  call: Promise<Reply>,
+  sayDone: (reply: Reply) => string,
+) => Promise<void> {
   const toast = useToast();
   const problemText = useProblemText();
   return async (call, sayDone) => toast(await call.then(sayDone, problemText));

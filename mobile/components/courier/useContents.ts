@@ -8,7 +8,9 @@ export function useContents(items: Parcel['items']): string {
   const { t, local } = useLocale();
   const lines = items
     .slice(0, LINES_SHOWN)
-    .map(({ qty, name, packSize }) => `${qty} × ${[local(name), packSize].filter(Boolean).join(', ')}`);
+    .map(
+      ({ qty, name, packSize }) => `${qty} × ${[local(name), packSize].filter(Boolean).join(', ')}`,
+    );
   const count = items.length - lines.length;
   return [...lines, ...(count > 0 ? [t('orders.moreItems', { count })] : [])].join('\n');
 }

@@ -35,21 +35,45 @@ export function CallerFields({ form }: { form: PhoneOrderForm }): ReactNode {
   const [filledFrom, setFilledFrom] = useState<string>();
   const fillWith = ({ id, ...address }: Address): void => {
     setFilledFrom(id);
-    setValue('address', { ...address, phone: national(address.phone), landmark: address.landmark ?? '' }, { shouldValidate: true });
+    setValue(
+      'address',
+      { ...address, phone: national(address.phone), landmark: address.landmark ?? '' },
+      { shouldValidate: true },
+    );
   };
 
   return (
     <>
-      <TextField control={control} name="phone" label={t('board.phoneOrder.phone')} hint={t('board.phoneOrder.phoneHint')} prefix="+91" inputMode="tel" autoComplete="off" />
+      <TextField
+        control={control}
+        name="phone"
+        label={t('board.phoneOrder.phone')}
+        hint={t('board.phoneOrder.phoneHint')}
+        prefix="+91"
+        inputMode="tel"
+        autoComplete="off"
+      />
       {caller && (
-        <Notice tone={caller.name ? 'green' : 'blue'}
-          text={caller.name ? t('board.phoneOrder.knownCaller', { name: caller.name }) : t('board.phoneOrder.newCaller')} />
+        <Notice
+          tone={caller.name ? 'green' : 'blue'}
+          text={
+            caller.name
+              ? t('board.phoneOrder.knownCaller', { name: caller.name })
+              : t('board.phoneOrder.newCaller')
+          }
+        />
       )}
       <SectionHeader title={t('orders.address')} />
       {caller?.addresses.map((address) => (
-        <ChoiceRow key={address.id} title={address.name} hint={placeOf(address, language)}
-          selected={(['name', 'pin', 'line'] as const).every((part) => address[part] === typed[part])}
-          onPress={() => fillWith(address)} />
+        <ChoiceRow
+          key={address.id}
+          title={address.name}
+          hint={placeOf(address, language)}
+          selected={(['name', 'pin', 'line'] as const).every(
+            (part) => address[part] === typed[part],
+          )}
+          onPress={() => fillWith(address)}
+        />
       ))}
       <AddressFields key={filledFrom} form={form} />
     </>

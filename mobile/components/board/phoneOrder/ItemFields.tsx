@@ -22,7 +22,8 @@ export function ItemFields({ form: { control } }: { form: PhoneOrderForm }): Rea
   const add = (product: ProductCard): void => {
     setIsPicking(false);
     setPicked({ ...picked, [product.id]: product });
-    if (fields.every(({ productId }) => productId !== product.id)) append({ productId: product.id, qty: 1 });
+    if (fields.every(({ productId }) => productId !== product.id))
+      append({ productId: product.id, qty: 1 });
   };
 
   return (
@@ -33,16 +34,33 @@ export function ItemFields({ form: { control } }: { form: PhoneOrderForm }): Rea
           product && (
             <Card key={id}>
               <ProductLine product={product}>
-                <IconButton icon="trash-outline" color="red" label={t('board.phoneOrder.remove', { name: local(product.name) })} onPress={() => remove(index)} />
+                <IconButton
+                  icon="trash-outline"
+                  color="red"
+                  label={t('board.phoneOrder.remove', { name: local(product.name) })}
+                  onPress={() => remove(index)}
+                />
               </ProductLine>
-              <NumberField control={control} name={`items.${index}.qty`} label={t('board.phoneOrder.qty')} inputMode="numeric" selectTextOnFocus />
+              <NumberField
+                control={control}
+                name={`items.${index}.qty`}
+                label={t('board.phoneOrder.qty')}
+                inputMode="numeric"
+                selectTextOnFocus
+              />
             </Card>
           )
         );
       })}
       {fields.length < MAX_PHONE_LINES && (
-        <Field error={isSubmitted && fields.length === 0 ? t('board.phoneOrder.noItems') : undefined}>
-          <AddCard title={t('board.phoneOrder.add')} hint={t('board.phoneOrder.addHint')} onPress={() => setIsPicking(true)} />
+        <Field
+          error={isSubmitted && fields.length === 0 ? t('board.phoneOrder.noItems') : undefined}
+        >
+          <AddCard
+            title={t('board.phoneOrder.add')}
+            hint={t('board.phoneOrder.addHint')}
+            onPress={() => setIsPicking(true)}
+          />
         </Field>
       )}
       {isPicking && <ProductPicker onPick={add} onClose={() => setIsPicking(false)} />}

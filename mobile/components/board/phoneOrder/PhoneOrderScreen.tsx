@@ -33,12 +33,22 @@ export function PhoneOrderScreen(): ReactNode {
   const [place, { data: placed }] = usePlacePhoneOrderMutation();
   const form = useZodForm(PhoneOrderFields, {
     phone: '',
-    address: { name: '', phone: '', pin: '', line: '', district: '', state: undefined, landmark: '' },
+    address: {
+      name: '',
+      phone: '',
+      pin: '',
+      line: '',
+      district: '',
+      state: undefined,
+      landmark: '',
+    },
     items: [],
   });
   const { control } = form;
   const { isDirty } = useFormState({ control });
-  const { data: items } = PhoneOrderFields.shape.items.safeParse(useWatch({ control, name: 'items' }));
+  const { data: items } = PhoneOrderFields.shape.items.safeParse(
+    useWatch({ control, name: 'items' }),
+  );
   const quoting = usePhoneQuoteQuery(items ? { body: { items } } : skipToken);
   const totalPaise = quoting.currentData?.totalPaise;
 
@@ -54,8 +64,17 @@ export function PhoneOrderScreen(): ReactNode {
       wide
       title={t('board.phoneOrder.title')}
       footer={
-        <ActionBar amount={{ label: t('board.phoneOrder.toPay'), paise: totalPaise ?? 0 }} above={<FormError control={control} error={error} />}>
-          <Button needsNetwork label={t('board.phoneOrder.submit')} disabled={items && totalPaise === undefined} loading={isSubmitting} onPress={submit} />
+        <ActionBar
+          amount={{ label: t('board.phoneOrder.toPay'), paise: totalPaise ?? 0 }}
+          above={<FormError control={control} error={error} />}
+        >
+          <Button
+            needsNetwork
+            label={t('board.phoneOrder.submit')}
+            disabled={items && totalPaise === undefined}
+            loading={isSubmitting}
+            onPress={submit}
+          />
         </ActionBar>
       }
     >
@@ -64,7 +83,11 @@ export function PhoneOrderScreen(): ReactNode {
           <>
             <SectionHeader title={t('orders.items')} />
             <ItemFields form={form} />
-            {items && <QueryState query={quoting} skeleton={<Skeleton height={160} />}>{(quote) => <Quote quote={quote} />}</QueryState>}
+            {items && (
+              <QueryState query={quoting} skeleton={<Skeleton height={160} />}>
+                {(quote) => <Quote quote={quote} />}
+              </QueryState>
+            )}
           </>
         }
         second={
@@ -84,10 +107,19 @@ function Quote({ quote }: { quote: PricedCart }): ReactNode {
   return (
     <>
       {quote.adjustments.map(({ productId, name, qty }) => (
-        <Notice key={productId} tone="red" text={t('board.phoneOrder.short', { name: local(name), units: groupDigits(qty) })} />
+        <Notice
+          key={productId}
+          tone="red"
+          text={t('board.phoneOrder.short', { name: local(name), units: groupDigits(qty) })}
+        />
       ))}
       <OrderSummary totals={quote} />
-      {!quote.cashAllowed && <Notice tone="amber" text={t('board.phoneOrder.largeCash', { limit: formatRupees(CASH_LIMIT_PAISE) })} />}
+      {!quote.cashAllowed && (
+        <Notice
+          tone="amber"
+          text={t('board.phoneOrder.largeCash', { limit: formatRupees(CASH_LIMIT_PAISE) })}
+        />
+      )}
     </>
   );
 }

@@ -25,7 +25,9 @@ export function ProductLine({ product, children }: Props): ReactNode {
         <Text color="muted">{[brand, packSize].filter(Boolean).join(' · ')}</Text>
         <Row wrap>
           <Text variant="label">{formatRupees(salePricePaise)}</Text>
-          <Text color={stock > 0 ? 'green' : 'red'}>{t('board.phoneOrder.inStock', { units: groupDigits(stock) })}</Text>
+          <Text color={stock > 0 ? 'green' : 'red'}>
+            {t('board.phoneOrder.inStock', { units: groupDigits(stock) })}
+          </Text>
         </Row>
       </View>
       {children}

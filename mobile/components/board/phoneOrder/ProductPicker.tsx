@@ -32,7 +32,12 @@ export function ProductPicker({ onPick, onClose }: Props): ReactNode {
   return (
     <Sheet title={t('board.phoneOrder.add')} body="fixed" onClose={onClose}>
       <View style={styles.search}>
-        <SearchField autoFocus label={t('board.phoneOrder.search')} value={typed} onChange={setTyped} />
+        <SearchField
+          autoFocus
+          label={t('board.phoneOrder.search')}
+          value={typed}
+          onChange={setTyped}
+        />
       </View>
       <PagedList
         query={products}
@@ -40,11 +45,20 @@ export function ProductPicker({ onPick, onClose }: Props): ReactNode {
         renderItem={(product) => (
           <Touchable disabled={product.stock === 0} onPress={() => onPick(product)}>
             <ProductLine product={product}>
-              <Icon name="add-circle-outline" size={24} color={product.stock > 0 ? 'green' : 'disabled'} />
+              <Icon
+                name="add-circle-outline"
+                size={24}
+                color={product.stock > 0 ? 'green' : 'disabled'}
+              />
             </ProductLine>
           </Touchable>
         )}
-        empty={<EmptyState icon="search" title={t(query ? 'common.noMatch' : 'board.phoneOrder.search')} />}
+        empty={
+          <EmptyState
+            icon="search"
+            title={t(query ? 'common.noMatch' : 'board.phoneOrder.search')}
+          />
+        }
       />
     </Sheet>
   );
