@@ -25,7 +25,7 @@ export function aislesOf(
   category: Category,
   tiers: Condition[],
   vocabulary: Vocabulary,
-  limit: number,
+  needed: number,
 ): (Aisle | null)[] {
   const uses = (term: string): number => vocabulary.counts.get(term)?.[category] ?? 0;
   const size = uses(tag('category', category));
@@ -43,8 +43,8 @@ export function aislesOf(
     if (own === closer) return null;
     const wanted = closer ? `${own}&!(${closer})` : own;
     closer = own;
-    // A walk reads about limit × size ÷ matches rows, and a fetch reads the matches.
+    // A walk reads about needed × size ÷ matches rows, and a fetch reads the matches.
     const matches = counts.reduce((left, count) => (left * count) / size, size);
-    return { category, wanted, crowded: matches * matches > limit * size };
+    return { category, wanted, crowded: matches * matches > needed * size };
   });
 }

@@ -11,6 +11,9 @@ import { readCursor, writeCursor } from './cursor';
 import { planSearch } from './plan';
 import { readShelf } from './shelfQuery';
 
+/** A price or rating filter is taken to keep one match in this many. */
+const RANGE_THINNING = 8;
+
 export async function listProducts(
   shop: Shop,
   search: ParsedRequestOf<typeof searchRoutes.products>['query'],
@@ -24,7 +27,8 @@ export async function listProducts(
   const start = descending ? top : { value: minPrice, id: NIL };
   const position = search.cursor ? readCursor(search.cursor) : { tier: 0, ...start };
 
-  const { tiers, corrections } = await planSearch(shop.pool, search);
+  const matchesNeeded = limit * (otherRange ? RANGE_THINNING : 1);
+  const { tiers, corrections } = await planSearch(shop.pool, search, matchesNeeded);
   const filters = { now: shop.now(), minPrice, maxPrice, minRating };
   const found: (CardRow & { tier: number })[] = [];
   for (const [tier, aisles] of tiers.entries()) {

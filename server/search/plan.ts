@@ -25,7 +25,8 @@ const NOTHING: Plan = { tiers: [], corrections: [] };
 /** Turns what was typed into the terms to look for, tier by tier, and says where to look. */
 export async function planSearch(
   pool: pg.Pool,
-  search: ProductSearch & { limit: number },
+  search: ProductSearch,
+  matchesNeeded: number,
 ): Promise<Plan> {
   const categories = search.category ? [search.category] : Category.options;
   const tags = tagsWanted(search);
@@ -49,7 +50,7 @@ export async function planSearch(
 
   const condition = [...conditionOf(matches), ...tags.map((it) => [{ terms: [it], cost: 0 }])];
   const conditions = orderOf(search).closestFirst ? tiersOf(condition) : [condition];
-  const aisles = categories.map((it) => aislesOf(it, conditions, vocabulary, search.limit));
+  const aisles = categories.map((it) => aislesOf(it, conditions, vocabulary, matchesNeeded));
   return {
     tiers: conditions.map((_, tier) => aisles.flatMap((byTier) => byTier[tier] ?? [])),
     corrections: matches.flatMap(({ corrections }) => corrections),

@@ -70,10 +70,14 @@ function isAhead({ by, descending }: Shape): SQL {
     : sql`(rating, product_id) ${beyond} (${value('afterValue', 'float8')}, ${id}) and ${goodEnough}`;
 }
 
-/** `is true` keeps these tests from having a say in the choice of index. */
+/** Keeps a test from having a say in the choice of index, or in the planner's estimates. */
+function opaque(test: SQL): SQL {
+  return sql`coalesce(${test}, false)`;
+}
+
 function matches({ hasTerms }: Shape): SQL {
-  return sql`(${pricedAt(sql.placeholder('now'))} and ${ranges.price} and ${ranges.rating}
-    ${hasTerms ? sql`and terms @@ aisle.wanted` : undefined}) is true`;
+  return opaque(sql`${pricedAt(sql.placeholder('now'))} and ${ranges.price} and ${ranges.rating}
+    ${hasTerms ? sql`and terms @@ aisle.wanted` : undefined}`);
 }
 
 function walk(shape: Shape): SQL {
@@ -97,7 +101,7 @@ function walkOrFetch(shape: Shape): SQL {
     : sql`false`;
   const fetch = (when: SQL, indexed: SQL): SQL => sql`
     select ${columns} from shelf_prices
-    where ${when} and ${indexed} and ${matches(shape)} and (${inAisle} and ${isAhead(shape)}) is true`;
+    where ${when} and ${indexed} and ${matches(shape)} and ${opaque(sql`${inAisle} and ${isAhead(shape)}`)}`;
 
   return sql`
     with range as materialized (
