@@ -70,8 +70,18 @@ test('a doubtful price is refused with its row, never guessed', async () => {
   expect(report.refused[0].reason).toContain('Price “2,4”');
 });
 
-test('a file with decimal commas throughout is read so', async () => {
-  await load('name;price\nA;2,4\nB;1.250,50\nC;300', { defaults });
+const commaPrices = [
+  ['name', 'price'],
+  ['A', '2,4'],
+  ['B', '1.250,50'],
+  ['C', '300'],
+];
+
+test.each([
+  ['CSV file', saved(commaPrices, ';')],
+  ['workbook', workbook({ commaPrices })],
+])('a %s with decimal commas throughout is read so', async (_, file) => {
+  await load(await file, { defaults });
   expect(await shelf('price')).toEqual([['2.40'], ['1250.50'], ['300']]);
 });
 
@@ -135,6 +145,13 @@ test('rows without a SKU match by name, brand and pack, and an unclear one is re
     ['Wheat seed', '1 kg', '150'],
     ['Wheat seed', '5 kg', '99'],
   ]);
+});
+
+test('a list kept in Hindi, or a failed formula, leaves the English name alone', async () => {
+  await newProduct(server, { sku: 'W1' });
+  await load('कोड,नाम\nW1,गेहूँ HD-2967');
+  expect(causes(await load('sku,name\nW1,#N/A'))).toEqual([[2, 'not_understood']]);
+  expect(await shelf('name_en', 'name_hi')).toEqual([['Wheat seed', 'गेहूँ HD-2967']]);
 });
 
 test('a repeated row adds nothing, and one that disagrees is refused', async () => {

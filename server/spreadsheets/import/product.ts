@@ -13,6 +13,7 @@ import { excerpt } from './excerpt';
 // punctuation that was once read as Windows-1252.
 const garbling = /[\uFFFD\0]|\?{3}|à[¤¥]|â€/;
 const devanagari = /\p{Script=Devanagari}/u;
+const failedFormula = /^#(?:N\/A|NAME\?|[A-Z/0]+!)$/;
 const LONGEST_CELL = 100_000;
 
 function isGarbled(column: Column, text: string, before: string): boolean {
@@ -40,6 +41,7 @@ export function withCells(product: Draft, cells: Cells): Draft | Fault {
     if (text === before) continue;
     if (text.length > LONGEST_CELL) return fault('too_long', column, text);
     if (isGarbled(column, text, before)) return fault('garbled', column, text);
+    if (failedFormula.test(text)) return fault('not_understood', column, text);
     const change = read(text.replace(/\r\n?/g, '\n'), draft);
     if (!change) return fault(cause, column, text);
     Object.assign(draft, change);

@@ -26,6 +26,11 @@ function cellsOf(line: string[], places: Map<Column, number>): Cells {
     const text = line[place]?.trim();
     if (text) cells[column] = unescapeCell(text);
   }
+  // A list with one name column may keep it in Hindi, which must not replace an English name.
+  if (!places.has('name_hi') && /^\P{L}*\p{Script=Devanagari}/u.test(cells.name_en ?? '')) {
+    cells.name_hi = cells.name_en;
+    delete cells.name_en;
+  }
   return cells;
 }
 
@@ -101,7 +106,7 @@ export async function readSheet(
 
   const places = placeColumns(header.cells, options.columns);
   const rows = await rowsOf(header.cells, lines, places);
-  const hasDecimalCommas = grid.delimiter !== undefined && usesDecimalCommas(rows, grid.delimiter);
+  const hasDecimalCommas = usesDecimalCommas(rows, grid.delimiter);
   if (hasDecimalCommas) {
     for await (const batch of inBatches(rows))
       batch.forEach(({ cells }) => rewriteDecimalCommas(cells));
