@@ -1,4 +1,5 @@
 import { act } from '@testing-library/react-native';
+import { useAccountSync } from '@/hooks/useAccountSync';
 import { useSignOut } from '@/hooks/useSignOut';
 import { useUser } from '@/hooks/useUser';
 import { holdReplies, network, refusal } from '@/test/network';
@@ -111,4 +112,14 @@ test('a token left by an earlier install is cleared', async () => {
   const { store, result } = await launchWith(useSession);
   expect(result.current.user).toBeNull();
   expect(await everythingHeld(store)).not.toContain('Asha');
+});
+
+test('a guest stays a guest whatever the shop replies', async () => {
+  network.answer = () => ({ data: { name: 'The shop' } });
+  const { result } = await launchWith(() => {
+    useAccountSync();
+    return [sampleHome.useQuery().data, useUser()];
+  });
+  await pass();
+  expect(result.current).toEqual([{ name: 'The shop' }, null]);
 });

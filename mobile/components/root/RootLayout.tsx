@@ -12,9 +12,10 @@ import { useFreshStart } from './useFreshStart';
 function Screens(): ReactNode {
   return (
     <Fragment key={useFreshStart()}>
-      <Stack
-        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.page } }}
-      />
+      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.page } }}>
+        {/* Named first, so that a restart after a crash opens the shop. */}
+        <Stack.Screen name="(tabs)" />
+      </Stack>
       <Background />
     </Fragment>
   );

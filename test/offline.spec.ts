@@ -1,0 +1,51 @@
+import { HOUR } from '@halbeej/core/values/time';
+import { expect, test } from './support/journey';
+import { advanceOrder, placeOrder } from './support/orders';
+import { newPerson } from './support/people';
+import { newProduct } from './support/products';
+
+test.use({ shop: 'empty' });
+
+test('hours later with no signal, the order and its delivery code still open', async ({
+  app,
+  page,
+  server,
+}) => {
+  const [buyer, staff] = [await newPerson(server), await newPerson(server, 'staff')];
+  const order = await placeOrder(buyer, [await newProduct(server)]);
+  const { deliveryOtp } = await advanceOrder(buyer, staff, order, 'out_for_delivery');
+  await app.signIn(buyer);
+  await app.open(`/orders/${order.id}`);
+  await expect(page.getByText(deliveryOtp, { exact: true })).toBeVisible();
+
+  await app.setOffline(true);
+  await page.clock.setSystemTime(Date.now() + 3 * HOUR);
+  await app.open(`/orders/${order.id}`);
+  await expect(page.getByText('Saved 3 hours ago')).toBeVisible();
+  await expect(page.getByText(deliveryOtp, { exact: true })).toBeVisible();
+  await app.checkScreen('order-offline-en');
+
+  await advanceOrder(buyer, staff, order, 'delivered');
+  await app.setOffline(false);
+  await expect(page.getByText('Offline')).toBeHidden();
+  await expect(page.getByText(deliveryOtp, { exact: true })).toBeHidden();
+});
+
+test('a later visit draws Home before any reply, which is then a 304', async ({
+  app,
+  page,
+  server,
+}) => {
+  await newProduct(server);
+  await app.open();
+  await expect(page.getByText('Shop by category')).toBeVisible();
+
+  let release!: () => void;
+  const released = new Promise<void>((resolve) => (release = resolve));
+  await page.route('/home', (route) => released.then(() => route.continue()));
+  await app.open();
+  await expect(page.getByText('Shop by category')).toBeVisible();
+  const reply = page.waitForResponse('/home');
+  release();
+  expect((await reply).status()).toBe(304);
+});
