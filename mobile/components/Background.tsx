@@ -4,6 +4,8 @@ import { useCartUpkeep } from '@/components/cart/useCartUpkeep';
 import { useLostOrderWatch } from '@/components/checkout/useLostOrderWatch';
 import { useOpenPaymentWatch } from '@/components/payments/useOrderPayment';
 import { useAccountSync } from '@/hooks/useAccountSync';
+// Clears saved invoices at sign-out, even if no screen that saves one was opened.
+import '@/store/endpoints/files';
 
 /** What runs for as long as the app is open, whichever screen shows. */
 export function Background(): ReactNode {

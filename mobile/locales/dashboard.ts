@@ -38,6 +38,7 @@ export const dashboard = strings({
     noOrders: 'No orders yet today.',
     guide: 'Get your shop ready',
     progress: '{{done}} of {{total}} done',
+    stepDone: 'Done',
     steps: {
       details: {
         title: 'Enter the shop’s details',
@@ -85,6 +86,7 @@ export const dashboard = strings({
     noOrders: 'आज अभी कोई ऑर्डर नहीं आया।',
     guide: 'अपनी दुकान तैयार करें',
     progress: '{{total}} में से {{done}} पूरे',
+    stepDone: 'हो गया',
     steps: {
       details: { title: 'दुकान की जानकारी भरें', hint: 'नाम, पता, GSTIN और मदद का नंबर' },
       products: { title: 'अपना सामान जोड़ें', hint: 'एक-एक करके या एक्सेल फ़ाइल से' },

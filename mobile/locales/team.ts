@@ -15,7 +15,7 @@ export const team = strings({
     unnamed: 'No name yet',
     remove: 'Remove from team',
     removeTitle: 'Remove {{name}} from the team?',
-    removeMessage: 'Their access ends at once. They can still shop with this number.',
+    removeMessage: 'Their access ends at once, so give any parcels that they hold to someone else.',
   },
   hi: {
     add: 'किसी को जोड़ें',
@@ -30,6 +30,6 @@ export const team = strings({
     unnamed: 'अभी नाम नहीं है',
     remove: 'टीम से हटाएँ',
     removeTitle: '{{name}} को टीम से हटाएँ?',
-    removeMessage: 'उन्हें दुकान का काम दिखना अभी बंद हो जाएगा। इस नंबर से खरीदारी कर सकेंगे।',
+    removeMessage: 'उन्हें दुकान का काम दिखना अभी बंद हो जाएगा। उनके पास पार्सल हों तो किसी और को सौंप दें।',
   },
 });

@@ -44,7 +44,7 @@ export function FirstSteps({
               )
             }
             title={t(`dashboard.steps.${step}.title`)}
-            hint={stepsDone[step] ? t('common.done') : t(`dashboard.steps.${step}.hint`)}
+            hint={stepsDone[step] ? t('dashboard.stepDone') : t(`dashboard.steps.${step}.hint`)}
             onPress={() => router.navigate(destinations[step])}
           />
         ))}
