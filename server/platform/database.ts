@@ -20,6 +20,8 @@ export function openDatabase(url: string, log: Logger): Database {
     connectionTimeoutMillis: 10_000,
     statement_timeout: 30_000,
     idle_in_transaction_session_timeout: 60_000,
+    // Compiling a plan costs far more than any of our queries takes to run.
+    options: '-c jit=off',
   });
   const onLostConnection = (err: Error): void => log.warn({ err }, 'database connection lost');
   pool.on('error', onLostConnection);
