@@ -6,6 +6,7 @@ import {
 } from 'expo-image-picker';
 import { useState } from 'react';
 import { useUploadPictureMutation } from '@/store/endpoints/media';
+import { formWithFile } from '@/store/formWithFile';
 import type { Problem } from '@/store/problem';
 
 interface PictureUpload {
@@ -18,11 +19,7 @@ interface PictureUpload {
 const tooLarge: { data?: undefined; error: Problem } = { error: { code: 'too_large' } };
 
 function formWith({ file, uri, fileName, mimeType }: ImagePickerAsset): FormData {
-  const form = new FormData();
-  // A browser hands over the file. On a phone, FormData reads it from its address.
-  const onPhone = { uri, name: fileName ?? 'picture', type: mimeType ?? 'image/jpeg' };
-  form.append('file', file ?? (onPhone as unknown as Blob));
-  return form;
+  return formWithFile({ file, uri, name: fileName ?? 'picture', type: mimeType ?? 'image/jpeg' });
 }
 
 const shared = { fixedCacheKey: 'picture' };
