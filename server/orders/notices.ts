@@ -4,7 +4,7 @@ import type { Notice } from '../notifications/notify';
 import type { OrderRow } from './tables';
 
 /** What a buyer is told of: each status that an order moves to, and two things besides. */
-export type OrderNews = Exclude<OrderStatus, 'pending_payment'> | 'not_delivered' | 'new_code';
+type OrderNews = Exclude<OrderStatus, 'pending_payment'> | 'not_delivered' | 'new_code';
 
 type Subject = Pick<OrderRow, 'id' | 'number' | 'totalPaise' | 'paymentMethod'>;
 

@@ -1,6 +1,6 @@
 import { EventEmitter, once } from 'node:events';
 
-export interface HungCall {
+interface HungCall {
   /** Settles once a call has its answer and is kept from returning it. */
   reached: Promise<unknown>;
   release(): void;

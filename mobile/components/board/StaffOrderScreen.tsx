@@ -16,6 +16,7 @@ import { Card } from '@/components/ui/Card';
 import { IconLine } from '@/components/ui/IconLine';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
+import { TwoColumns } from '@/components/ui/TwoColumns';
 import { useFreshOnFocus } from '@/hooks/useFreshOnFocus';
 import { useLocale } from '@/hooks/useLocale';
 import { useStaffOrderQuery } from '@/store/endpoints/board';
@@ -24,7 +25,6 @@ import { DeliveryPanel } from './DeliveryPanel';
 import { LotsSheet } from './LotsSheet';
 import { NextStepButton } from './NextStepButton';
 import { StaffCodeSheet } from './StaffCodeSheet';
-import { TwoColumns } from './TwoColumns';
 
 const sheets = { code: StaffCodeSheet, lots: LotsSheet, cancel: CancelSheet };
 type SheetName = keyof typeof sheets;
