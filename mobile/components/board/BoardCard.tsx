@@ -60,7 +60,7 @@ export function BoardCard({ order, isSelected, onToggle, onEnterCode }: Props): 
         />
       )}
       {isOpen(status) && (
-        <Row style={styles.actions}>
+        <Row>
           <Touchable
             role="checkbox"
             aria-checked={isSelected}
@@ -84,7 +84,6 @@ export function BoardCard({ order, isSelected, onToggle, onEnterCode }: Props): 
 }
 
 const styles = StyleSheet.create({
-  actions: { marginTop: 'auto' },
   checkbox: { width: layout.touch, height: layout.touch, justifyContent: 'center' },
   step: { flex: 1 },
 });

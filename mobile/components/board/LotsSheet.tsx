@@ -1,3 +1,4 @@
+import { packSizeIn } from '@halbeej/core/catalogue/packSize';
 import { LotNumbers, type StaffOrder } from '@halbeej/core/orders/board';
 import type { ReactNode } from 'react';
 import { EditorSheet } from '@/components/ui/form/EditorSheet';
@@ -13,7 +14,7 @@ interface Props {
 }
 
 export function LotsSheet({ order: { id, items }, onClose }: Props): ReactNode {
-  const { t, local } = useLocale();
+  const { t, local, language } = useLocale();
   const [save] = useSaveLotsMutation();
   const form = useZodForm(LotNumbers, {
     lots: items.map(({ productId, lotNumber }) => ({ productId, lotNumber: lotNumber ?? '' })),
@@ -31,7 +32,7 @@ export function LotsSheet({ order: { id, items }, onClose }: Props): ReactNode {
           key={productId}
           control={form.control}
           name={`lots.${index}.lotNumber`}
-          label={[local(name), packSize].filter(Boolean).join(', ')}
+          label={[local(name), packSizeIn(packSize, language)].filter(Boolean).join(', ')}
           autoCapitalize="characters"
           autoCorrect={false}
         />

@@ -1,3 +1,4 @@
+import { packSizeIn } from '@halbeej/core/catalogue/packSize';
 import type { ProductCard } from '@halbeej/core/catalogue/card';
 import { formatRupees, groupDigits } from '@halbeej/core/values/money';
 import type { ReactNode } from 'react';
@@ -15,14 +16,16 @@ interface Props {
 }
 
 export function ProductLine({ product, children }: Props): ReactNode {
-  const { t, local } = useLocale();
+  const { t, local, language } = useLocale();
   const { image, name, brand, packSize, salePricePaise, stock } = product;
   return (
     <Row gap="md">
       <Picture path={image} style={styles.picture} />
       <View style={styles.words}>
         <Text variant="label">{local(name)}</Text>
-        <Text color="muted">{[brand, packSize].filter(Boolean).join(' · ')}</Text>
+        <Text color="muted">
+          {[brand, packSizeIn(packSize, language)].filter(Boolean).join(' · ')}
+        </Text>
         <Row wrap>
           <Text variant="label">{formatRupees(salePricePaise)}</Text>
           <Text color={stock > 0 ? 'green' : 'red'}>
