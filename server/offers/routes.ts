@@ -1,6 +1,7 @@
 import { offerRoutes, staffOfferRoutes } from '@halbeej/core/offers/api';
 import { serve, type Subject } from '../http/endpoint';
 import { createOffer, editOffer, endOffer } from './editing';
+import { offerPreviewEndpoint } from './preview';
 import {
   listDeals,
   listLiveOffers,
@@ -37,6 +38,7 @@ export const offersSubject: Subject = {
         return readStaffOffer(tx, params.id);
       }),
     ),
+    offerPreviewEndpoint,
   ],
   jobs: [{ name: 'drop_past_prices', schedule: '0 21 * * *', run: dropPastPrices }],
 };

@@ -87,5 +87,5 @@ function CartBar({ product }: { product: ProductCard }): ReactNode {
 const styles = StyleSheet.create({
   packs: { flex: 1 },
   // The link's touch target is taller than the price, and must not push the bar up as it appears.
-  inCart: { marginVertical: -space.md },
+  inCart: { flexShrink: 1, marginVertical: -space.md },
 });

@@ -75,7 +75,7 @@ function ProductPage({ saved, others, query }: PageProps): ReactNode {
       query={query}
       footer={<BuyBar key={card.id} product={card} />}
     >
-      <Gallery key={card.id} paths={pictures} label={local(card.name)} />
+      <Gallery key={card.id} square paths={pictures} label={local(card.name)} />
       <View style={styles.sections}>
         <ProductSummary product={card} />
         {others.length > 0 && <PackChoices packs={packs} chosenId={card.id} />}

@@ -37,6 +37,8 @@ export function Rail<Item>({
         {aside}
       </SectionHeader>
       <FlashList
+        // FlashList 2.0 throws when an item's layout is reported after the list has shrunk.
+        key={items.length}
         horizontal
         data={items}
         keyExtractor={keyOf}

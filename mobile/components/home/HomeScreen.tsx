@@ -2,7 +2,7 @@ import { Category } from '@halbeej/core/catalogue/categories';
 import type { Home } from '@halbeej/core/home/api';
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CategoryTile } from '@/components/catalogue/CategoryTile';
 import { CARD_HEIGHT } from '@/components/catalogue/ProductCard';
@@ -39,7 +39,7 @@ export function HomeScreen(): ReactNode {
   );
 }
 
-const keyOf = (section: ReactElement): string => String(section.key);
+const nameOf = ([name]: [string, ReactNode]): string => name;
 
 /** A list of sections, so that those far down the page fetch no pictures until they are near. */
 function Sections({ home, query }: { home: Home; query: Query }): ReactNode {
@@ -54,57 +54,53 @@ function Sections({ home, query }: { home: Home; query: Query }): ReactNode {
     if (isNewDay) refetch();
   }, [isNewDay, refetch]);
 
-  const sections = [
-    <BannerCarousel
-      key="banners"
-      offers={home.banners.filter(({ endsAt }) => !hasEnded(endsAt))}
-    />,
-    home.orderOnItsWay && <OrderStrip key="order" order={home.orderOnItsWay} />,
-    home.newArrivals.length > 0 ? (
-      <Rail
-        key="categories"
-        title={t('home.categories')}
-        items={Category.options}
-        itemWidth={scale(124)}
-        keyOf={String}
-        renderItem={(category) => <CategoryTile category={category} />}
-        onSeeAll={() => router.navigate('/categories')}
-      />
-    ) : (
-      <EmptyState
-        key="empty"
-        icon="storefront-outline"
-        title={t('home.empty')}
-        hint={t('catalogue.emptyHint')}
-      />
-    ),
-    dealsEndAt && !isNewDay ? (
+  const sections: Record<string, ReactNode> = {
+    banners: <BannerCarousel offers={home.banners.filter(({ endsAt }) => !hasEnded(endsAt))} />,
+    order: home.orderOnItsWay && <OrderStrip order={home.orderOnItsWay} />,
+    categories:
+      home.newArrivals.length > 0 ? (
+        <Rail
+          title={t('home.categories')}
+          items={Category.options}
+          itemWidth={scale(124)}
+          keyOf={String}
+          renderItem={(category) => <CategoryTile category={category} />}
+          onSeeAll={() => router.navigate('/categories')}
+        />
+      ) : (
+        <EmptyState
+          icon="storefront-outline"
+          title={t('home.empty')}
+          hint={t('catalogue.emptyHint')}
+        />
+      ),
+    deals: dealsEndAt && !isNewDay && (
       <ProductRow
-        key="deals"
         title={t('offers.deals')}
         aside={<Countdown endsAt={dealsEndAt} />}
         products={home.deals}
         onSeeAll={() => router.push('/deals')}
       />
-    ) : null,
-    <ServiceTiles key="services" />,
-    <Recommended key="recommended" home={home} />,
-    <CropRow key="crops" crops={home.crops} />,
-    <ProductRow key="again" title={t('home.buyAgain')} products={home.buyAgain} />,
-    <ProductRow
-      key="new"
-      title={t('home.newArrivals')}
-      products={home.newArrivals}
-      onSeeAll={() => router.push({ pathname: '/search', params: { sort: 'newest' } })}
-    />,
-  ];
+    ),
+    services: <ServiceTiles />,
+    recommended: <Recommended home={home} />,
+    crops: <CropRow crops={home.crops} />,
+    buyAgain: <ProductRow title={t('home.buyAgain')} products={home.buyAgain} />,
+    newArrivals: (
+      <ProductRow
+        title={t('home.newArrivals')}
+        products={home.newArrivals}
+        onSeeAll={() => router.push({ pathname: '/search', params: { sort: 'newest' } })}
+      />
+    ),
+  };
 
   return (
     <FlashList
-      data={sections.filter((section) => section !== null)}
-      keyExtractor={keyOf}
-      getItemType={keyOf}
-      renderItem={({ item }) => item}
+      data={Object.entries(sections)}
+      keyExtractor={nameOf}
+      getItemType={nameOf}
+      renderItem={({ item: [, section] }) => <>{section}</>}
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}
       contentContainerStyle={styles.content}

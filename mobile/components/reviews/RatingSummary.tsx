@@ -28,7 +28,9 @@ export function RatingSummary({ product }: { product: Product }): ReactNode {
             aria-label={`${t('reviews.stars', { count: index + 1 })}: ${t('reviews.count', { count })}`}
             gap="xs"
           >
-            <Text variant="caption">{index + 1}</Text>
+            <Text variant="caption" align="right" style={styles.stars}>
+              {index + 1}
+            </Text>
             <Icon name="star" size={10} color="muted" />
             <View style={styles.track}>
               <View style={[styles.share, { width: `${(100 * count) / ratingCount}%` }]} />
@@ -48,5 +50,6 @@ const styles = StyleSheet.create({
   bars: { flex: 1, flexDirection: 'column-reverse' },
   track: { flex: 1, borderRadius: radius.round, backgroundColor: colors.divider },
   share: { height: 6, borderRadius: radius.round, backgroundColor: colors.green },
+  stars: { minWidth: space.sm },
   count: { minWidth: space.xl },
 });
