@@ -70,8 +70,8 @@ function refusedAmong(edits: CartEdit[], { details }: Problem): CartEdit[] {
 
 // One run lasts from the first unsaved tap until none is left, so requests never overtake each other.
 listen({
-  predicate: (_, now, before) =>
-    selectUnsaved(now).length > 0 && selectUnsaved(before).length === 0,
+  predicate: (action, now, before) =>
+    edited.match(action) && selectUnsaved(now).length > 0 && selectUnsaved(before).length === 0,
   effect: async (_, { dispatch, getState, condition, cancel, pause }) => {
     condition(signedOut.match).then(cancel, () => null);
 
