@@ -1,6 +1,6 @@
 import type { CartItem, CouponProblem, PricedCart } from '@halbeej/core/cart/api';
 import { priceCart, type WantedLine } from '@halbeej/core/cart/pricing';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { cardColumns, pricedAt, unitsForSale } from '../catalogue/cards';
 import { products } from '../catalogue/tables';
@@ -12,10 +12,19 @@ import { Refusal } from '../platform/refusal';
 import { stockLevels } from '../stock/tables';
 import { carts } from './tables';
 
-const buyer = sql.placeholder('userId');
+/**
+ * A value that the planner cannot see. Knowing that a cart is short or has no coupon, PostgreSQL
+ * would think it worth planning this whole query afresh for every call.
+ */
+function opaque(name: string, type: string): SQL {
+  return sql`(select ${sql.placeholder(name)}::${sql.raw(type)})::${sql.raw(type)}`;
+}
+
+const buyer = opaque('userId', 'uuid');
 const now = sql.placeholder('now');
-const code = sql.placeholder('couponCode');
-const forgivesOpenPayment = sql`${sql.placeholder('forgivesOpenPayment')}::boolean`;
+const code = opaque('couponCode', 'text');
+const productIds = opaque('productIds', 'uuid[]');
+const forgivesOpenPayment = opaque('forgivesOpenPayment', 'boolean');
 const coupon = alias(offers, 'coupon');
 
 const couponUsedUp = sql<boolean>`${coupon.usesPerBuyer} is not null and ${coupon.usesPerBuyer} <= (
@@ -57,7 +66,7 @@ const facts = prepared((db) =>
     .from(sql`(select) as one_row`)
     .leftJoin(carts, eq(carts.userId, buyer))
     .leftJoin(coupon, eq(coupon.couponCode, code))
-    .leftJoin(products, sql`${products.id} = any(${sql.placeholder('productIds')}::uuid[])`)
+    .leftJoin(products, sql`${products.id} = any(${productIds})`)
     .leftJoin(stockLevels, eq(stockLevels.productId, products.id))
     .leftJoin(shelfPrices, and(eq(shelfPrices.productId, products.id), pricedAt(now)))
     .prepare('cart_facts'),
