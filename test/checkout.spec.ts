@@ -157,6 +157,8 @@ test('acceptance 11: offline, Home shows saved products and Place order is disab
   server,
 }) => {
   await buyerWithCart(app, server, [seed, 3]);
+  await app.open('/checkout');
+  await expect(button(page, 'Place order')).toBeEnabled();
   await app.open('/');
   const card = button(page, /^Add to cart/).first();
   await expect(card).toBeVisible();
@@ -170,7 +172,9 @@ test('acceptance 11: offline, Home shows saved products and Place order is disab
 
   await page.getByRole('tab', { name: 'Cart, 1' }).click();
   await expect(amountOf(page, 'Total')).toHaveText('₹499');
-  await button(page, 'Checkout').click();
+  await expect(button(page, 'Checkout')).toBeDisabled();
+  await app.open('/checkout');
+  await expect(shown(page, 'Needs internet')).toBeVisible();
   await expect(button(page, 'Place order')).toBeDisabled();
   await app.checkScreen('checkout-offline');
 

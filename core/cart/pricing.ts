@@ -2,13 +2,13 @@ import { unitDiscount } from '../catalogue/price';
 import type { Adjustment, CartCoupon, CartProduct, CouponProblem, PricedCart } from './api';
 
 export const FREE_DELIVERY_FROM_PAISE = 49_900;
-export const DELIVERY_PAISE = 4_900;
+const DELIVERY_PAISE = 4_900;
 export const CASH_LIMIT_PAISE = 500_000;
 
 export type WantedLine = CartProduct & { requestedQty: number };
 
 /** A code that was entered, with what is wrong with it whatever the cart holds. */
-export type EnteredCoupon = Pick<CartCoupon, 'code' | 'problem'>;
+type EnteredCoupon = Pick<CartCoupon, 'code' | 'problem'>;
 
 function priceLine(line: WantedLine, couponHolds: boolean): Adjustment {
   const couponPrice = line.pricePaise - unitDiscount(line.pricePaise, line.couponPct);
