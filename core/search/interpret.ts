@@ -35,15 +35,22 @@ export function matchWords(query: QueryWord[], shopTerms: string[]): WordMatch[]
   }));
 }
 
+/** With more unknown words than this, a query is not a slip but nonsense. */
+const MOST_MISTYPED = 3;
+
 /** Only a word that nothing matches is guessed at, and never one that the glossary knows. */
-export function needsGuess({ word, readings }: WordMatch): boolean {
-  return readings.length === 0 && meaningsOf(word).length === 0;
+export function wordsToGuess(matches: WordMatch[]): Word[] {
+  const unknown = matches
+    .filter(({ word, readings }) => readings.length === 0 && meaningsOf(word).length === 0)
+    .map(({ word }) => word);
+  return unknown.length <= MOST_MISTYPED ? unknown : [];
 }
 
 export function withGuesses(matches: WordMatch[], shopTerms: string[]): WordMatch[] {
   const shopWords = withCategoryWords(shopTerms);
+  const mistyped = wordsToGuess(matches);
   return matches.map((match) => {
-    if (!needsGuess(match)) return match;
+    if (!mistyped.includes(match.word)) return match;
     const guesses = guessesAt(match.word, shopWords);
     return {
       word: match.word,

@@ -2,6 +2,7 @@ import { fillers } from './glossary';
 import { meaningsOf, namesStarting, namesWith } from './meanings';
 import { isNumber, wordsOf } from './split';
 import { tag } from './terms';
+import { withShortUnits } from './units';
 import { oncePerWord, slipKeys, toWord, type Word } from './word';
 
 export interface QueryWord {
@@ -12,9 +13,12 @@ export interface QueryWord {
   isOpen: boolean;
 }
 
+/** A query of more words than this was pasted, so its spaces are where they belong. */
+const LONGEST_TYPED = 12;
+
 /** The words of a query that a product must match. */
 export function parseQuery(query: string): QueryWord[] {
-  const typed = wordsOf(query);
+  const typed = withShortUnits(wordsOf(query));
   const compoundsAt = (at: number): Word[] =>
     [-2, -1, 0]
       .flatMap((back) => [2, 3].map((length) => [at + back, at + back + length] as const))
@@ -30,7 +34,7 @@ export function parseQuery(query: string): QueryWord[] {
 
   const words = typed.map((text, at) => ({
     word: toWord(text),
-    compounds: compoundsAt(at),
+    compounds: typed.length <= LONGEST_TYPED ? compoundsAt(at) : [],
     isOpen: at === typed.length - 1 && !isNumber(text),
   }));
   const telling = words.filter(({ word }) => !fillers.has(word.text));

@@ -33,6 +33,8 @@ test.each([
   ['ashwag', 'अश्वगंधा'],
   ['रोटावे', 'रोटावेटर'],
   ['isab gol', 'ईसबगोल'],
+  ['gypsum 5 किलो', 'Gypsum 5kg'],
+  ['boron 500 gram', 'Boron 500 gm'],
   ['drippipe', 'Drip pipe'],
 ])('%s finds %s, which no glossary lists', (query, name) => {
   expect(search([name, 'Tarpaulin'], query)).toEqual([name]);

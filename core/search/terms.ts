@@ -3,6 +3,7 @@ import type { Crop } from '../values/farming';
 import type { Bilingual } from '../values/language';
 import type { ProductFilters } from './api';
 import { isNumber, partsOfGrade, wordsOf } from './split';
+import { withShortUnits } from './units';
 
 interface Searchable {
   category: Category;
@@ -34,6 +35,7 @@ export function termsOf(product: Searchable): string[] {
   return [
     ...new Set([
       ...words.flatMap((word) => (isNumber(word) ? partsOfGrade(word) : word)),
+      ...withShortUnits(words),
       tag('category', category),
       tag('brand', brand),
       ...suitableCrops.map((crop) => tag('crop', crop)),

@@ -3,9 +3,9 @@ import type { Correction, ProductSearch } from '@halbeej/core/search/api';
 import {
   conditionOf,
   matchWords,
-  needsGuess,
   tiersOf,
   withGuesses,
+  wordsToGuess,
 } from '@halbeej/core/search/interpret';
 import { orderOf } from '@halbeej/core/search/order';
 import { lookupForGuesses, lookupForMatches, parseQuery } from '@halbeej/core/search/query';
@@ -41,7 +41,7 @@ export async function planSearch(
   lookup.keys.push(...tags, ...categories.map((category) => tag('category', category)));
   const vocabulary = await lookUp(pool, lookup);
   let matches = matchWords(query, [...vocabulary.counts.keys()]);
-  const unmatched = matches.filter(needsGuess).map(({ word }) => word);
+  const unmatched = wordsToGuess(matches);
   if (unmatched.length > 0) {
     const nearby = await lookUp(pool, lookupForGuesses(unmatched));
     for (const [term, counts] of nearby.counts) vocabulary.counts.set(term, counts);
