@@ -10,7 +10,7 @@ export const MAX_LINES = 50;
 const CartItem = z.object({ productId: Id, qty: z.int().min(1).max(MAX_QTY) });
 export type CartItem = z.output<typeof CartItem>;
 
-export const CartItems = z
+const CartItems = z
   .array(CartItem)
   .max(MAX_LINES)
   .refine((items) => new Set(items.map((item) => item.productId)).size === items.length, {
