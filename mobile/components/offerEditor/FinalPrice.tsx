@@ -1,9 +1,9 @@
 import { packSizeIn } from '@halbeej/core/catalogue/packSize';
 import { unitDiscount } from '@halbeej/core/catalogue/price';
 import type { OfferedProduct } from '@halbeej/core/offers/preview';
+import { formatRupees } from '@halbeej/core/values/money';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Price } from '@/components/catalogue/Price';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
@@ -27,7 +27,12 @@ export function FinalPrice({
     <Row>
       <View style={styles.words}>
         <Text numberOfLines={2}>{title}</Text>
-        <Price product={{ salePricePaise, mrpPaise: pricePaise }} />
+        <Text color="muted">
+          {formatRupees(pricePaise)} →{' '}
+          <Text variant="price" color="green">
+            {formatRupees(salePricePaise)}
+          </Text>
+        </Text>
         {rivalPct > discountPct && (
           <Text variant="caption" color="orange">
             {t('offerEditor.rival', { percent: rivalPct })}

@@ -76,7 +76,11 @@ export function useImport(): Import {
       if (!file) return;
       if ((file.size ?? 0) > MAX_SHEET_BYTES)
         return setError({ code: 'sheet_too_large' } satisfies Problem);
-      if (await goTo({ step: 'match', file, choices: noChoices })) form.reset(noChoices);
+      // A file that was mended and chosen again keeps what was typed for it.
+      const { defaults, categories } =
+        file.name === loaded?.file.name ? form.getValues() : noChoices;
+      const choices = { ...noChoices, defaults, categories };
+      if (await goTo({ step: 'match', file, choices })) form.reset(choices);
     },
     check: async (step) => {
       await form.handleSubmit((choices) => loaded && goTo({ ...loaded, step, choices }))();
