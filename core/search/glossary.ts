@@ -89,7 +89,7 @@ const otherMeanings = [
   'rose, गुलाब',
 ];
 
-export interface GlossaryEntry {
+interface GlossaryEntry {
   names: string[];
   narrower: string[];
   crop?: Crop;

@@ -100,7 +100,7 @@ export function readingsOf({ word, compounds, isOpen }: QueryWord, shopWords: Wo
   return [...whole, ...(isShopWord ? starts.filter(({ isStart }) => isStart) : starts)];
 }
 
-export interface Guess {
+interface Guess {
   used: string;
   readings: Reading[];
 }

@@ -1,7 +1,7 @@
 import { Refusal } from '../platform/refusal';
 
 /** The last product of a page: its tier of relevance, its price or rating, and its id. */
-export interface Position {
+interface Position {
   tier: number;
   value: number;
   id: string;

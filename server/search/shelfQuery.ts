@@ -5,7 +5,7 @@ import { type CardRow, pricedAt, selectCards } from '../catalogue/cards';
 import { type Db, prepared } from '../platform/database';
 
 /** What decides a statement's text. Each shape is prepared once. */
-export interface Shape extends Pick<Order, 'by' | 'descending'> {
+interface Shape extends Pick<Order, 'by' | 'descending'> {
   hasTerms: boolean;
   /** A filter on a column other than the one that is sorted by. */
   otherRange: 'price' | 'rating' | null;
