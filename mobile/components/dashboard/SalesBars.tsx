@@ -30,7 +30,8 @@ export function SalesBars({ bars, chosen, onChoose }: Props): ReactNode {
   const shortRupees = useShortRupees();
   const [width, setWidth] = useState(0);
   const plotWidth = width - AXIS_WIDTH;
-  const slot = (plotWidth - 2 * space.sm) / bars.length;
+  // The spare half slot keeps the last bar clear of the edge.
+  const slot = (plotWidth - 2 * space.sm) / (bars.length + 0.5);
   const barWidth = Math.min(slot * 0.6, MAX_BAR_WIDTH);
   const labelEvery = Math.ceil(LABEL_WIDTH / slot);
   const peak = Math.max(QUIET_PEAK_PAISE, ...bars.map(({ paise }) => paise));
@@ -69,7 +70,7 @@ export function SalesBars({ bars, chosen, onChoose }: Props): ReactNode {
           height={PLOT_HEIGHT}
           barWidth={barWidth}
           spacing={slot - barWidth}
-          initialSpacing={space.sm + (slot - barWidth) / 2}
+          initialSpacing={space.sm}
           endSpacing={0}
           barBorderTopLeftRadius={space.xs}
           barBorderTopRightRadius={space.xs}
