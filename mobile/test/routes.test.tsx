@@ -33,7 +33,11 @@ const samples: Record<string, string> = {
 };
 
 /** Routes that lead elsewhere when they are opened out of turn. */
-const redirects: Record<string, string> = { '/code': '/sign-in' };
+const redirects: Record<string, string> = {
+  '/code': '/sign-in',
+  '/name': '/',
+  '/payment': '/orders',
+};
 
 let server: Awaited<ReturnType<typeof startDemoServer>>;
 beforeAll(async () => void (server = await startDemoServer()), 600_000);
@@ -82,5 +86,5 @@ test.each(routes)('%s draws with the demo shop', async (route) => {
   expect(queriesOf(store).filter((query) => query?.error)).toEqual([]);
   expect(screen.queryByText(root.en.crash.title)).toBeNull();
   expect(screen.getAllByText(/\w/)).not.toHaveLength(0);
-  expect(screen).toHavePathname(redirects[route] ?? path);
+  expect(screen).toHavePathname(path.replace(/^\/[\w-]+/, (start) => redirects[start] ?? start));
 });
