@@ -125,7 +125,9 @@ test('at midnight, with no signal, the deals go and their prices lapse', async (
   await expect(page.getByRole('main')).toContainText('₹150');
 
   await page.getByRole('button', { name: 'Back' }).click();
-  await expect(page.getByRole('region', { name: 'Recommended for you' })).toBeVisible();
+  const recommended = page.getByRole('region', { name: 'Recommended for you' });
+  await scrollTo(recommended);
+  await expect(recommended.getByRole('link').first()).toBeInViewport({ ratio: 0.9 });
   await expect(page.getByRole('main')).not.toContainText(/Deals? of the day|Until midnight/);
   await app.checkScreen('home-offline');
 });

@@ -1,5 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { layout, space } from '@/constants/theme';
@@ -30,7 +31,11 @@ export function Rail<Item>({
   keyOf,
   renderItem,
 }: Props<Item>): ReactNode {
-  if (items.length === 0) return null;
+  // A list that mounts on a covered screen measures as empty, so new items wait to be seen.
+  const [shown, setShown] = useState<Item[]>([]);
+  if (useIsFocused() && shown !== items) setShown(items);
+
+  if (shown.length === 0) return null;
   return (
     <View role="region" aria-label={title} style={styles.rail}>
       <SectionHeader title={title} onSeeAll={onSeeAll} style={styles.header}>
@@ -38,9 +43,9 @@ export function Rail<Item>({
       </SectionHeader>
       <FlashList
         // FlashList 2.0 throws when an item's layout is reported after the list has shrunk.
-        key={items.length}
+        key={shown.length}
         horizontal
-        data={items}
+        data={shown}
         keyExtractor={keyOf}
         renderItem={({ item }) => (
           <View style={[styles.cell, { width: itemWidth + GAP }]}>{renderItem(item)}</View>
