@@ -20,7 +20,7 @@ const details = ShopDetailsInput.parse({
     email: 'grievance@halbeej.example',
   },
   supportPhone: '18000004252',
-  supportHours: { en: 'Monday to Saturday, 8 am to 8 pm', hi: 'सोमवार से शनिवार, सुबह 8 से रात 8 बजे' },
+  supportHours: { en: 'Every day, 8 am to 8 pm', hi: 'रोज़, सुबह 8 से रात 8 बजे' },
 });
 
 export async function addSettings(shop: Shop): Promise<void> {
