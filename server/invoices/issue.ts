@@ -56,10 +56,11 @@ async function goodsOf(tx: Tx, orderId: string): Promise<Supply[] | null> {
     .where(and(ofOrder, lineLacksTax, eq(products.id, orderLines.productId)));
 
   const lines = await tx.select().from(orderLines).where(ofOrder).orderBy(orderLines.productId);
-  const goods = lines.flatMap(({ name, packSize, hsn, qty, lotNumber, gstRatePct, salePricePaise }) =>
-    hsn === null || gstRatePct === null
-      ? []
-      : { name, packSize, hsn, qty, lotNumber, gstRatePct, totalPaise: salePricePaise * qty },
+  const goods = lines.flatMap(
+    ({ name, packSize, hsn, qty, lotNumber, gstRatePct, salePricePaise }) =>
+      hsn === null || gstRatePct === null
+        ? []
+        : { name, packSize, hsn, qty, lotNumber, gstRatePct, totalPaise: salePricePaise * qty },
   );
   return goods.length === lines.length ? goods : null;
 }
@@ -77,15 +78,18 @@ export async function invoiceOrder(tx: Tx, orderId: string, now: Date): Promise<
   const order = only(await tx.select().from(orders).where(eq(orders.id, orderId)));
   const placeOfSupply = order.addressSnapshot.state;
   const lines = invoiceLines(goods, order.deliveryPaise, isInterState(seller, placeOfSupply));
-  const [waited] = await tx
-    .delete(waitingInvoices)
-    .where(eq(waitingInvoices.orderId, orderId))
-    .returning();
+  await tx.delete(waitingInvoices).where(eq(waitingInvoices.orderId, orderId));
   await issue(tx, { kind: 'invoice', orderId, seller, placeOfSupply, lines, issuedAt: now });
-  if (waited?.refundedPaise) await creditRefund(tx, orderId, waited.refundedPaise, now);
+  if (order.refundedPaise > 0) await creditRefund(tx, orderId, order.refundedPaise, now);
 }
 
-async function credit(tx: Tx, orderId: string, paise: number, now: Date): Promise<void> {
+/** Credits a refund. One made before the invoice exists is credited when that is issued. */
+export async function creditRefund(
+  tx: Tx,
+  orderId: string,
+  paise: number,
+  now: Date,
+): Promise<void> {
   const [invoice, ...notes] = await documentsOf(tx, orderId);
   if (!invoice) return;
   const { seller, placeOfSupply } = invoice;
@@ -95,22 +99,8 @@ async function credit(tx: Tx, orderId: string, paise: number, now: Date): Promis
   await issue(tx, { kind: 'credit_note', orderId, seller, placeOfSupply, lines, issuedAt: now });
 }
 
-/** Credits a refund on an order that stands. If its invoice is waiting, the note waits with it. */
-export async function creditRefund(
-  tx: Tx,
-  orderId: string,
-  paise: number,
-  now: Date,
-): Promise<void> {
-  await tx
-    .update(waitingInvoices)
-    .set({ refundedPaise: sql`${waitingInvoices.refundedPaise} + ${paise}` })
-    .where(eq(waitingInvoices.orderId, orderId));
-  await credit(tx, orderId, paise, now);
-}
-
 /** Credits all that is still open. An invoice that was waiting is never issued. */
 export async function creditCancellation(tx: Tx, orderId: string, now: Date): Promise<void> {
   await tx.delete(waitingInvoices).where(eq(waitingInvoices.orderId, orderId));
-  await credit(tx, orderId, Infinity, now);
+  await creditRefund(tx, orderId, Infinity, now);
 }

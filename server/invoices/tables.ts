@@ -3,7 +3,16 @@ import type { Seller } from '@halbeej/core/invoices/seller';
 import type { TaxLine } from '@halbeej/core/invoices/tax';
 import type { IndianState } from '@halbeej/core/values/states';
 import { sql } from 'drizzle-orm';
-import { check, index, integer, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  check,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { orders } from '../orders/tables';
 import { isOneOf, moment, paise, primaryId } from '../platform/columns';
 
@@ -47,7 +56,5 @@ export const waitingInvoices = pgTable('waiting_invoices', {
   orderId: uuid()
     .primaryKey()
     .references(() => orders.id),
-  /** Refunded meanwhile, and credited as soon as the invoice exists. */
-  refundedPaise: paise().notNull().default(0),
   since: moment().notNull(),
 });

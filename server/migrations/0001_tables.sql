@@ -174,7 +174,6 @@ CREATE TABLE "tax_documents" (
 --> statement-breakpoint
 CREATE TABLE "waiting_invoices" (
 	"order_id" uuid PRIMARY KEY NOT NULL,
-	"refunded_paise" bigint DEFAULT 0 NOT NULL,
 	"since" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
