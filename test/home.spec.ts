@@ -141,3 +141,24 @@ test.describe('a new shop', () => {
     await app.checkScreen('home-empty');
   });
 });
+
+test("signing out leaves a guest's Home, with nothing of what was bought", async ({
+  app,
+  page,
+}) => {
+  await app.signIn('buyer');
+  await app.open();
+  await scrollTo(page.getByRole('region', { name: 'Recommended for you' }));
+  const personal = page.getByText(/^(For your |Buy again)/);
+  await expect(personal.first()).toBeVisible();
+  await page.getByRole('tab', { name: /Account/ }).click();
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await expect(personal).toHaveCount(0);
+
+  await page.getByRole('tab', { name: /Home/ }).click();
+  await expect(page.getByRole('link', { name: 'Seeds', exact: true })).toBeInViewport({
+    ratio: 0.9,
+  });
+  await app.checkScreen('home-signed-out');
+});
