@@ -42,8 +42,6 @@ export function Rail<Item>({
         {aside}
       </SectionHeader>
       <FlashList
-        // FlashList 2.0 throws when an item's layout is reported after the list has shrunk.
-        key={shown.length}
         horizontal
         data={shown}
         keyExtractor={keyOf}
