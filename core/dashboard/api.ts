@@ -7,6 +7,7 @@ import { orderStatuses } from '../orders/status';
 export const attentionKinds = [
   'overdue_orders',
   'stuck_refunds',
+  'stuck_recharges',
   'new_orders',
   'waiting_invoices',
   'low_stock',

@@ -20,6 +20,7 @@ export const dashboard = strings({
     attention: {
       overdue_orders: 'Overdue orders',
       stuck_refunds: 'Stuck refunds',
+      stuck_recharges: 'Stuck UIC recharges',
       new_orders: 'New orders to confirm',
       waiting_invoices: 'Invoices waiting for details',
       low_stock: 'Products low on stock',
@@ -68,6 +69,7 @@ export const dashboard = strings({
     attention: {
       overdue_orders: 'देर से चल रहे ऑर्डर',
       stuck_refunds: 'अटके हुए रिफ़ंड',
+      stuck_recharges: 'अटके हुए UIC रिचार्ज',
       new_orders: 'नए ऑर्डर, जो पक्के करने हैं',
       waiting_invoices: 'रुके हुए बिल',
       low_stock: 'कम स्टॉक वाला सामान',

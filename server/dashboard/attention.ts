@@ -13,6 +13,7 @@ import { orders } from '../orders/tables';
 import { countStuckRefunds } from '../payments/owedRefunds';
 import type { Db } from '../platform/database';
 import { stockLevels } from '../stock/tables';
+import { countStuckRecharges } from '../uic/reading';
 
 type Counter = (db: Db, now: Date) => Promise<number>;
 
@@ -24,6 +25,7 @@ function countRows(db: Db, fromWhere: SQL): Promise<number> {
 const counters: Record<AttentionKind, Counter> = {
   overdue_orders: async (db, now) => (await countBoard(db, now)).overdue,
   stuck_refunds: countStuckRefunds,
+  stuck_recharges: countStuckRecharges,
   new_orders: (db) => countRows(db, sql`${orders} where ${orders.status} = 'placed'`),
   waiting_invoices: (db) => countRows(db, sql`${waitingInvoices}`),
   low_stock: (db) =>

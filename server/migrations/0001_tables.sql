@@ -183,6 +183,13 @@ CREATE TABLE "pictures" (
 	"detail" "bytea" NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "devices" (
+	"token" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"session_id" text NOT NULL,
+	CONSTRAINT "devices_session" UNIQUE("session_id")
+);
+--> statement-breakpoint
 CREATE TABLE "notifications" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -410,6 +417,37 @@ CREATE TABLE "stock_levels" (
 	CONSTRAINT "stock_levels_never_oversold" CHECK ("stock_levels"."held" between 0 and "stock_levels"."on_hand")
 );
 --> statement-breakpoint
+CREATE TABLE "recharges" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid,
+	"uic_id" uuid,
+	"sealed_number" text,
+	"amount_paise" bigint NOT NULL,
+	"payment_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"paid_at" timestamp (3) with time zone,
+	"next_check_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "recharges_payment" UNIQUE("payment_id"),
+	CONSTRAINT "recharges_status" CHECK ("recharges"."status" in ('pending', 'success', 'failed')),
+	CONSTRAINT "recharges_amount" CHECK ("recharges"."amount_paise" between 10000 and 1000000 and "recharges"."amount_paise" % 100 = 0),
+	CONSTRAINT "recharges_number" CHECK (("recharges"."status" = 'pending') = ("recharges"."sealed_number" is not null)),
+	CONSTRAINT "recharges_pending_has_buyer" CHECK ("recharges"."status" <> 'pending' or "recharges"."user_id" is not null),
+	CONSTRAINT "recharges_paid_first" CHECK ("recharges"."status" <> 'success' or "recharges"."paid_at" is not null),
+	CONSTRAINT "recharges_watched" CHECK (("recharges"."status" = 'pending' and "recharges"."paid_at" is not null) = ("recharges"."next_check_at" is not null))
+);
+--> statement-breakpoint
+CREATE TABLE "uics" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"sealed_number" text,
+	"last4" text NOT NULL,
+	"balance_paise" bigint,
+	"balance_at" timestamp (3) with time zone,
+	CONSTRAINT "uics_last4" CHECK ("uics"."last4" ~ '^[0-9]{4}$'),
+	CONSTRAINT "uics_balance_dated" CHECK (("uics"."balance_paise" is null) = ("uics"."balance_at" is null))
+);
+--> statement-breakpoint
 ALTER TABLE "farm_profiles" ADD CONSTRAINT "farm_profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "addresses" ADD CONSTRAINT "addresses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -422,6 +460,8 @@ ALTER TABLE "changes" ADD CONSTRAINT "changes_author_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tax_documents" ADD CONSTRAINT "tax_documents_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "waiting_invoices" ADD CONSTRAINT "waiting_invoices_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "devices" ADD CONSTRAINT "devices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "devices" ADD CONSTRAINT "devices_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "offer_products" ADD CONSTRAINT "offer_products_offer_id_offers_id_fk" FOREIGN KEY ("offer_id") REFERENCES "public"."offers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "offer_products" ADD CONSTRAINT "offer_products_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -444,6 +484,10 @@ ALTER TABLE "reviews" ADD CONSTRAINT "reviews_order_id_orders_id_fk" FOREIGN KEY
 ALTER TABLE "search_keys" ADD CONSTRAINT "search_keys_term_id_search_terms_id_fk" FOREIGN KEY ("term_id") REFERENCES "public"."search_terms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "import_progress" ADD CONSTRAINT "import_progress_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stock_levels" ADD CONSTRAINT "stock_levels_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "recharges" ADD CONSTRAINT "recharges_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "recharges" ADD CONSTRAINT "recharges_uic_id_uics_id_fk" FOREIGN KEY ("uic_id") REFERENCES "public"."uics"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "recharges" ADD CONSTRAINT "recharges_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "uics" ADD CONSTRAINT "uics_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_team" ON "users" USING btree ("role") WHERE "users"."role" <> 'buyer';--> statement-breakpoint
 CREATE INDEX "addresses_by_user" ON "addresses" USING btree ("user_id");--> statement-breakpoint
@@ -467,7 +511,9 @@ CREATE INDEX "idempotency_keys_by_age" ON "idempotency_keys" USING btree ("creat
 CREATE UNIQUE INDEX "tax_documents_one_invoice" ON "tax_documents" USING btree ("order_id") WHERE "tax_documents"."kind" = 'invoice';--> statement-breakpoint
 CREATE INDEX "tax_documents_by_order" ON "tax_documents" USING btree ("order_id");--> statement-breakpoint
 CREATE INDEX "tax_documents_by_date" ON "tax_documents" USING btree ("issued_at","id");--> statement-breakpoint
+CREATE INDEX "devices_by_user" ON "devices" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "notifications_by_user" ON "notifications" USING btree ("user_id","id");--> statement-breakpoint
+CREATE INDEX "notifications_unread" ON "notifications" USING btree ("user_id") WHERE not "notifications"."is_read";--> statement-breakpoint
 CREATE INDEX "offer_products_by_product" ON "offer_products" USING btree ("product_id");--> statement-breakpoint
 CREATE INDEX "offers_by_end" ON "offers" USING btree ("ends_at");--> statement-breakpoint
 CREATE INDEX "shelf_prices_by_price" ON "shelf_prices" USING btree ("category","sale_price_paise","product_id");--> statement-breakpoint
@@ -496,4 +542,9 @@ CREATE INDEX "reviews_by_product" ON "reviews" USING btree ("product_id","id");-
 CREATE INDEX "search_keys_by_key" ON "search_keys" USING gin ("keys" collate "C") WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "search_terms_by_term" ON "search_terms" USING btree ("term" collate "C");--> statement-breakpoint
 CREATE INDEX "search_terms_by_start" ON "search_terms" USING btree ("start_key" collate "C");--> statement-breakpoint
-CREATE INDEX "stock_levels_low" ON "stock_levels" USING btree ("product_id") WHERE "stock_levels"."is_low";
+CREATE INDEX "stock_levels_low" ON "stock_levels" USING btree ("product_id") WHERE "stock_levels"."is_low";--> statement-breakpoint
+CREATE INDEX "recharges_by_user" ON "recharges" USING btree ("user_id","id");--> statement-breakpoint
+CREATE INDEX "recharges_by_card" ON "recharges" USING btree ("uic_id");--> statement-breakpoint
+CREATE INDEX "recharges_to_check" ON "recharges" USING btree ("next_check_at") WHERE "recharges"."next_check_at" is not null;--> statement-breakpoint
+CREATE INDEX "uics_by_user" ON "uics" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "uics_one_each" ON "uics" USING btree ("user_id") WHERE "uics"."sealed_number" is not null;

@@ -1,5 +1,6 @@
 export interface PushMessage {
   deviceToken: string;
+  /** A message may be sent again after a failure. Use this as its collapse key. */
   notificationId: string;
   title: string;
   body: string;

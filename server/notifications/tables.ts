@@ -1,7 +1,8 @@
 import { noticeKinds } from '@halbeej/core/notifications/kinds';
 import type { Bilingual } from '@halbeej/core/values/language';
+import { sql } from 'drizzle-orm';
 import { boolean, check, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { ownedByUser } from '../accounts/tables';
+import { ownedByUser, sessions } from '../accounts/tables';
 import { isOneOf, moment, primaryId } from '../platform/columns';
 
 export const notifications = pgTable(
@@ -20,5 +21,22 @@ export const notifications = pgTable(
   (t) => [
     check('notifications_kind', isOneOf(t.aboutKind, noticeKinds)),
     index('notifications_by_user').on(t.userId, t.id),
+    index('notifications_unread')
+      .on(t.userId)
+      .where(sql`not ${t.isRead}`),
   ],
+);
+
+/** Where pushes go. A row ends with its session, so a shared phone stops at sign-out. */
+export const devices = pgTable(
+  'devices',
+  {
+    token: text().primaryKey(),
+    ...ownedByUser,
+    sessionId: text()
+      .notNull()
+      .unique('devices_session')
+      .references(() => sessions.id, { onDelete: 'cascade' }),
+  },
+  (t) => [index('devices_by_user').on(t.userId)],
 );

@@ -7,6 +7,7 @@ import { only } from '../platform/database';
 import { backOff, recheckJobs } from '../platform/rechecks';
 import { Refusal } from '../platform/refusal';
 import type { Shop } from '../shop';
+import { rechargePayable } from '../uic/recharging';
 import { CHECK_PAYMENT, openSheet, paymentFor } from './open';
 import { listOwedRefunds, recordPaidByHand, retryRefund } from './owedRefunds';
 import { SEND_REFUND, sendRefund } from './refunds';
@@ -14,7 +15,7 @@ import { type Payable, settlePayment } from './settle';
 import { payments, refunds } from './tables';
 
 // The only place where payments know of what they buy. Those subjects never import this file.
-const payables: Payable[] = [orderPayable];
+const payables: Payable[] = [orderPayable, rechargePayable];
 
 function payableFor(purpose: PaymentPurpose): Payable {
   return only(payables.filter((payable) => payable.purpose === purpose));

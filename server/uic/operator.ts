@@ -7,7 +7,7 @@ export interface UicCard {
 /** A method throws when the operator cannot be reached. `refused` is a definite no. */
 export interface UicOperator {
   balance(card: UicCard): Promise<{ balancePaise: number } | 'refused'>;
-  /** Asking again with the same `reference` must not credit the card twice. */
+  /** Asking again with the same `reference` must repeat the first answer, and credit nothing more. */
   credit(
     card: UicCard,
     recharge: { reference: string; amountPaise: number },

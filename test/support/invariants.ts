@@ -42,6 +42,18 @@ const invariants = {
     where p.purpose = 'order' and p.refunded_paise <> p.captured_paise
       and not exists (select from orders o where o.id = p.subject_id and o.status in ${sold})`,
 
+  'a recharge and its payment agree on the amount and the outcome': `
+    select p.id from payments p
+    left join recharges r on r.id = p.subject_id and r.payment_id = p.id
+    where p.purpose = 'recharge' and (r.amount_paise = p.amount_paise and case p.status
+      when 'pending' then r.status = 'pending' and r.paid_at is null
+      when 'paid' then r.paid_at is not null
+      else r.status = 'failed' and r.paid_at is null end) is not true`,
+
+  'money for a recharge is refunded in full if it failed, and otherwise not at all': `
+    select r.id from recharges r join payments p on p.id = r.payment_id
+    where p.refunded_paise <> case r.status when 'failed' then p.captured_paise else 0 end`,
+
   'refunds never add up to more than was paid': `
     select coalesce(r.subject_id, p.subject_id) as id
     from (select subject_id, sum(amount_paise) as paise from refunds group by 1) r

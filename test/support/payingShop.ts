@@ -5,9 +5,9 @@ import { brokenInvariants } from './invariants';
 import { newPerson } from './people';
 
 /** An empty shop with a payment provider and staff. Its invariants are checked after every test. */
-export async function payingShop(services?: Parameters<typeof emptyShop>[0]) {
+export async function payingShop(...[services, options]: Parameters<typeof emptyShop>) {
   const payments = new PaymentsStandIn();
-  const server = await emptyShop({ payments, ...services });
+  const server = await emptyShop({ payments, ...services }, options);
   payments.mount(server.app);
   const { pool } = server.shop;
 

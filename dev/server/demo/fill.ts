@@ -3,11 +3,13 @@ import { addProducts } from './catalogue';
 import { addCampaigns, addMissingDeals, extendCampaigns } from './offers';
 import { addPeople } from './people';
 import { addSettings } from './settings';
+import { addUic } from './uic';
 
 /** Fills an empty database, one step for each subject, through the server's own functions. */
 export async function fillDemoShop({ shop }: Server): Promise<void> {
-  const { staff } = await addPeople(shop);
+  const { staff, buyer } = await addPeople(shop);
   await addSettings(shop);
+  await addUic(shop, buyer.id);
   await addProducts(shop, staff.id);
   await addMissingDeals(shop);
   await addCampaigns(shop);

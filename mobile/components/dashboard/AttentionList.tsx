@@ -20,6 +20,7 @@ import { PanelRow } from './PanelRow';
 const rows: Record<AttentionKind, { icon: IconName; tone: Tone; href: Href }> = {
   overdue_orders: { icon: 'alarm-outline', tone: 'red', href: '/staff/orders?status=overdue' },
   stuck_refunds: { icon: 'arrow-undo-outline', tone: 'red', href: '/staff/refunds' },
+  stuck_recharges: { icon: 'card-outline', tone: 'red', href: '/staff/recharges' },
   new_orders: { icon: 'receipt-outline', tone: 'blue', href: '/staff/orders?status=placed' },
   waiting_invoices: { icon: 'document-text-outline', tone: 'amber', href: '/staff/invoices' },
   low_stock: { icon: 'cube-outline', tone: 'amber', href: '/staff/products?flag=low_stock' },

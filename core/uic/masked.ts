@@ -1,0 +1,3 @@
+export function maskedUic(last4: string): string {
+  return `•••• ${last4}`;
+}
