@@ -12,6 +12,8 @@ import { countBoard } from '../orders/board';
 import { orders } from '../orders/tables';
 import { countStuckRefunds } from '../payments/owedRefunds';
 import type { Db } from '../platform/database';
+import { inRentalQueue } from '../rentals/reading';
+import { rentals } from '../rentals/tables';
 import { stockLevels } from '../stock/tables';
 import { countStuckRecharges } from '../uic/reading';
 
@@ -27,6 +29,8 @@ const counters: Record<AttentionKind, Counter> = {
   stuck_refunds: countStuckRefunds,
   stuck_recharges: countStuckRecharges,
   new_orders: (db) => countRows(db, sql`${orders} where ${orders.status} = 'placed'`),
+  flagged_rentals: (db) => countRows(db, sql`${rentals} where ${inRentalQueue.flagged}`),
+  rental_requests: (db) => countRows(db, sql`${rentals} where ${inRentalQueue.requested}`),
   waiting_invoices: (db) => countRows(db, sql`${waitingInvoices}`),
   low_stock: (db) =>
     countRows(

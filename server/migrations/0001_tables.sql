@@ -1,4 +1,5 @@
 CREATE SEQUENCE "public"."order_numbers" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 100001 CACHE 1;--> statement-breakpoint
+CREATE SEQUENCE "public"."rental_numbers" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1001 CACHE 1;--> statement-breakpoint
 CREATE TABLE "farm_profiles" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"crops" text[] NOT NULL,
@@ -365,6 +366,71 @@ CREATE TABLE "zones" (
 	CONSTRAINT "zones_days" CHECK ("zones"."days" >= 0)
 );
 --> statement-breakpoint
+CREATE TABLE "rental_listings" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"supplier_id" uuid NOT NULL,
+	"equipment_type" text NOT NULL,
+	"title" jsonb NOT NULL,
+	"daily_rate_paise" bigint NOT NULL,
+	"deposit_paise" bigint NOT NULL,
+	"district" text NOT NULL,
+	"images" text[] NOT NULL,
+	"driver_included" boolean NOT NULL,
+	"fuel_included" boolean NOT NULL,
+	"active" boolean NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	CONSTRAINT "rental_listings_type" CHECK ("rental_listings"."equipment_type" in ('tractor', 'rotavator', 'cultivator', 'plough', 'leveller', 'seed_drill', 'transplanter', 'weeder', 'sprayer', 'drone', 'pump', 'harvester', 'thresher', 'baler', 'trolley', 'other')),
+	CONSTRAINT "rental_listings_amounts" CHECK ("rental_listings"."daily_rate_paise" > 0 and "rental_listings"."deposit_paise" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "rental_events" (
+	"position" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "rental_events_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"rental_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"reason" text,
+	"note" text,
+	"author_id" uuid,
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "rental_events_status" CHECK ("rental_events"."status" in ('requested', 'confirmed', 'rejected', 'in_use', 'returned', 'cancelled')),
+	CONSTRAINT "rental_events_reason" CHECK ("rental_events"."reason" in ('by_buyer', 'by_shop', 'days_taken', 'unanswered', 'supplier_unverified'))
+);
+--> statement-breakpoint
+CREATE TABLE "rentals" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid,
+	"number" text DEFAULT 'R' || nextval('rental_numbers') NOT NULL,
+	"listing_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"start_date" date NOT NULL,
+	"end_date" date NOT NULL,
+	"days" integer NOT NULL,
+	"daily_rate_paise" bigint NOT NULL,
+	"deposit_paise" bigint NOT NULL,
+	"total_paise" bigint NOT NULL,
+	"driver_included" boolean NOT NULL,
+	"fuel_included" boolean NOT NULL,
+	"address_snapshot" jsonb,
+	"deposit_returned_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "rentals_number_unique" UNIQUE("number"),
+	CONSTRAINT "rentals_status" CHECK ("rentals"."status" in ('requested', 'confirmed', 'rejected', 'in_use', 'returned', 'cancelled')),
+	CONSTRAINT "rentals_days" CHECK ("rentals"."days" = "rentals"."end_date" - "rentals"."start_date" + 1),
+	CONSTRAINT "rentals_length" CHECK ("rentals"."days" between 1 and 30),
+	CONSTRAINT "rentals_total" CHECK ("rentals"."total_paise" = "rentals"."days" * "rentals"."daily_rate_paise" + "rentals"."deposit_paise"),
+	CONSTRAINT "rentals_deposit" CHECK ("rentals"."deposit_returned_at" is null or "rentals"."status" = 'returned')
+);
+--> statement-breakpoint
+CREATE TABLE "suppliers" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"phone" text NOT NULL,
+	"district" text NOT NULL,
+	"verified" boolean NOT NULL,
+	"verified_at" timestamp (3) with time zone,
+	"version" integer DEFAULT 1 NOT NULL,
+	CONSTRAINT "suppliers_verified" CHECK ("suppliers"."verified" = ("suppliers"."verified_at" is not null))
+);
+--> statement-breakpoint
 CREATE TABLE "reviews" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -478,6 +544,11 @@ ALTER TABLE "refunds" ADD CONSTRAINT "refunds_user_id_users_id_fk" FOREIGN KEY (
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_paid_by_id_users_id_fk" FOREIGN KEY ("paid_by_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "zone_prefixes" ADD CONSTRAINT "zone_prefixes_zone_id_zones_id_fk" FOREIGN KEY ("zone_id") REFERENCES "public"."zones"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rental_listings" ADD CONSTRAINT "rental_listings_supplier_id_suppliers_id_fk" FOREIGN KEY ("supplier_id") REFERENCES "public"."suppliers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rental_events" ADD CONSTRAINT "rental_events_rental_id_rentals_id_fk" FOREIGN KEY ("rental_id") REFERENCES "public"."rentals"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rental_events" ADD CONSTRAINT "rental_events_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rentals" ADD CONSTRAINT "rentals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rentals" ADD CONSTRAINT "rentals_listing_id_rental_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."rental_listings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -537,6 +608,15 @@ CREATE INDEX "refunds_by_staff" ON "refunds" USING btree ("paid_by_id");--> stat
 CREATE INDEX "refunds_owed" ON "refunds" USING btree ("id") WHERE "refunds"."stuck_at" is not null;--> statement-breakpoint
 CREATE INDEX "refunds_to_check" ON "refunds" USING btree ("next_check_at") WHERE "refunds"."next_check_at" is not null;--> statement-breakpoint
 CREATE INDEX "zone_prefixes_by_zone" ON "zone_prefixes" USING btree ("zone_id");--> statement-breakpoint
+CREATE INDEX "rental_listings_by_supplier" ON "rental_listings" USING btree ("supplier_id");--> statement-breakpoint
+CREATE INDEX "rental_listings_by_district" ON "rental_listings" USING btree ("district","id");--> statement-breakpoint
+CREATE INDEX "rental_listings_by_type" ON "rental_listings" USING btree ("equipment_type","id");--> statement-breakpoint
+CREATE INDEX "rental_events_by_rental" ON "rental_events" USING btree ("rental_id","position");--> statement-breakpoint
+CREATE INDEX "rental_events_by_author" ON "rental_events" USING btree ("author_id") WHERE "rental_events"."author_id" is not null;--> statement-breakpoint
+CREATE INDEX "rentals_by_user" ON "rentals" USING btree ("user_id","id");--> statement-breakpoint
+CREATE INDEX "rentals_by_listing" ON "rentals" USING btree ("listing_id","status");--> statement-breakpoint
+CREATE INDEX "rentals_by_status" ON "rentals" USING btree ("status","start_date","id");--> statement-breakpoint
+CREATE INDEX "rentals_deposit_owed" ON "rentals" USING btree ("start_date","id") WHERE "rentals"."status" = 'returned' and "rentals"."deposit_paise" > 0 and "rentals"."deposit_returned_at" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "reviews_one_each" ON "reviews" USING btree ("user_id","product_id");--> statement-breakpoint
 CREATE INDEX "reviews_by_product" ON "reviews" USING btree ("product_id","id");--> statement-breakpoint
 CREATE INDEX "search_keys_by_key" ON "search_keys" USING gin ("keys" collate "C") WITH (fastupdate=false);--> statement-breakpoint

@@ -72,3 +72,8 @@ FOR EACH STATEMENT EXECUTE FUNCTION tally_new_orders();
 CREATE TRIGGER tally_changed_orders AFTER UPDATE ON orders
 REFERENCING OLD TABLE AS removed NEW TABLE AS added
 FOR EACH STATEMENT EXECUTE FUNCTION tally_changed_orders();
+--> statement-breakpoint
+-- A listing is one machine. Both ends count: the default bounds would make a one-day rental empty.
+ALTER TABLE rentals ADD CONSTRAINT rentals_never_double_booked
+EXCLUDE USING gist (listing_id WITH =, daterange(start_date, end_date, '[]') WITH &&)
+WHERE (status IN ('confirmed', 'in_use'));

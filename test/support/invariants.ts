@@ -75,6 +75,11 @@ const invariants = {
         case o.payment_method when 'cod' then 'placed' else 'pending_payment' end)
       or (e.before is not null and (e.before, e.status) not in (${legalMoves}))
       or (e.after is null and e.status <> o.status)`,
+
+  'no two bookings of a machine share a day': `
+    select a.id from rentals a join rentals b on a.listing_id = b.listing_id and a.id <> b.id
+    where a.status in ('confirmed', 'in_use') and b.status in ('confirmed', 'in_use')
+      and a.start_date <= b.end_date and b.start_date <= a.end_date`,
 };
 
 /** What no run of the shop may ever leave behind. A sound database gives an empty list. */
