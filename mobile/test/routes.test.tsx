@@ -29,6 +29,7 @@ const samples: Record<string, string> = {
   '/rentals/[id]': '/rentals',
   '/reviews/[productId]': '/products?sort=rating',
   '/staff/order/[id]': '/orders',
+  '/staff/rental/[id]': '/rentals',
   '/tickets/[id]': '/tickets',
 };
 

@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react';
+import { StaffListingsScreen } from '@/components/rentalDesk/StaffListingsScreen';
+
+export default function StaffListingsRoute(): ReactNode {
+  return <StaffListingsScreen />;
+}
