@@ -28,6 +28,7 @@ const read = (file: string) => readFileSync(join(output, file));
 const devOnlyText = [
   '/dev/sms',
   '/dev/payments',
+  '/dev/push',
   ...Object.values(testLogins).map(({ phone }) => phone),
 ];
 const { fileMetadata } = JSON.parse(read('metadata.json').toString());

@@ -3,9 +3,17 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { createApp } from '@/createApp';
 import { apiUrl } from './apiUrl';
+import { createNotifierStandIn } from './standIns/notifier/polling';
 import { createPaymentsStandIn } from './standIns/payments';
 
 const payments = createPaymentsStandIn(apiUrl);
-const services = { apiUrl, payments: payments.gateway, clock: { now: () => new Date() } };
+const { notifier, banner } = createNotifierStandIn(apiUrl);
+const services = { apiUrl, payments: payments.gateway, notifier, clock: { now: () => new Date() } };
+const overlay = (
+  <>
+    {payments.sheet}
+    {banner}
+  </>
+);
 
-registerRootComponent(createApp(services, payments.sheet));
+registerRootComponent(createApp(services, overlay));

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useAskForName } from '@/components/auth/useAskForName';
 import { useCartUpkeep } from '@/components/cart/useCartUpkeep';
 import { useLostOrderWatch } from '@/components/checkout/useLostOrderWatch';
+import { usePush } from '@/components/notifications/usePush';
 import { useOpenPaymentWatch } from '@/components/payments/useOrderPayment';
 import { useAccountSync } from '@/hooks/useAccountSync';
 // Clears saved invoices at sign-out, even if no screen that saves one was opened.
@@ -14,5 +15,6 @@ export function Background(): ReactNode {
   useCartUpkeep();
   useLostOrderWatch();
   useOpenPaymentWatch();
+  usePush();
   return null;
 }

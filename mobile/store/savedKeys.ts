@@ -8,6 +8,7 @@ export const TOKEN_KEY = `${KEY_PREFIX}token`;
 export const savedVersions = {
   language: 1,
   connection: 1,
+  push: 1,
   session: 1,
   attempts: 1,
   recentSearches: 1,

@@ -13,6 +13,7 @@ import { attempts } from './attempts';
 import { connection } from './connection';
 import { language } from './language';
 import { persisted } from './persisted';
+import { push } from './push';
 import { recentSearches } from './recentSearches';
 import { session, signedOut } from './session';
 import { shelfReducer } from './shelves';
@@ -22,6 +23,7 @@ const fixedSlices = {
   api: api.reducer,
   language: persisted('language', AsyncStorage, language.reducer, ['chosen']),
   connection: persisted('connection', AsyncStorage, connection.reducer, ['serverAheadMs']),
+  push: persisted('push', AsyncStorage, push.reducer, ['permission', 'token']),
   session: persisted('session', personalStorage, session.reducer, ['user']),
   attempts: persisted('attempts', personalStorage, attempts.reducer, ['keys']),
   recentSearches: persisted('recentSearches', personalStorage, recentSearches.reducer, ['queries']),

@@ -1,6 +1,8 @@
 import { type Href, router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { MenuGroup } from '@/components/navigation/MenuGroup';
+import { PushSetting } from '@/components/notifications/PushSetting';
+import { UnreadPill } from '@/components/notifications/Unread';
 import type { IconName } from '@/components/ui/Icon';
 import { ProfileRow } from '@/components/ui/ProfileRow';
 import { Screen } from '@/components/ui/Screen';
@@ -33,7 +35,9 @@ export function AccountScreen(): ReactNode {
           <PageRow name="orders" icon="receipt-outline" href="/orders" />
           <PageRow name="rentals" icon="tractor" href="/rentals" />
           {shop?.features.uic && <PageRow name="uic" icon="card-outline" href="/uic" />}
-          <PageRow name="inbox" icon="mail-outline" href="/inbox" />
+          <PageRow name="inbox" icon="mail-outline" href="/inbox">
+            <UnreadPill />
+          </PageRow>
         </MenuGroup>
       )}
       <MenuGroup title={t('account.groups.settings')}>
@@ -45,6 +49,7 @@ export function AccountScreen(): ReactNode {
           hint={languageNames[language]}
           onPress={() => router.navigate('/language')}
         />
+        {user && <PushSetting user={user} />}
       </MenuGroup>
       <MenuGroup title={t('account.groups.support')}>
         <PageRow name="help" icon="help-circle-outline" href="/help" />
@@ -60,9 +65,10 @@ interface PageRowProps {
   name: keyof typeof account.en.rows;
   icon: IconName;
   href: Href;
+  children?: ReactNode;
 }
 
-function PageRow({ name, icon, href }: PageRowProps): ReactNode {
+function PageRow({ name, icon, href, children }: PageRowProps): ReactNode {
   const { t } = useLocale();
   return (
     <ProfileRow
@@ -70,6 +76,8 @@ function PageRow({ name, icon, href }: PageRowProps): ReactNode {
       title={t(`account.rows.${name}.title`)}
       hint={t(`account.rows.${name}.hint`)}
       onPress={() => router.navigate(href)}
-    />
+    >
+      {children}
+    </ProfileRow>
   );
 }

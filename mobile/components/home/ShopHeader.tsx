@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LanguageChip } from '@/components/account/LanguageChip';
 import { SearchLink } from '@/components/catalogue/SearchLink';
+import { InboxBell } from '@/components/notifications/Unread';
 import { Avatar } from '@/components/ui/Avatar';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
@@ -16,7 +17,7 @@ import { useUser } from '@/hooks/useUser';
 export function ShopHeader(): ReactNode {
   const { t } = useLocale();
   const user = useUser();
-  const district = useHome().currentData?.district;
+  const home = useHome().currentData;
   return (
     <View style={styles.header}>
       <Row>
@@ -30,10 +31,15 @@ export function ShopHeader(): ReactNode {
             {t('common.appName')}
           </Text>
           <Text variant="caption" color="muted" numberOfLines={1} style={styles.place}>
-            {district || t('home.tagline')}
+            {home?.district || t('home.tagline')}
           </Text>
         </View>
         <LanguageChip />
+        {user && (
+          <View style={styles.bell}>
+            <InboxBell isPageReadable={home !== undefined} />
+          </View>
+        )}
         <Touchable
           aria-label={t('home.myProfile')}
           onPress={() => router.navigate('/account')}
@@ -52,6 +58,7 @@ const styles = StyleSheet.create({
   logo: { width: 38, height: 38 },
   name: { flex: 1 },
   place: { marginTop: -6 },
+  bell: { marginLeft: -space.sm },
   avatar: {
     width: layout.touch,
     height: layout.touch,

@@ -10,6 +10,7 @@ import { Screen } from '@/components/ui/Screen';
 import { layout, space } from '@/constants/theme';
 import { useContentWidth } from '@/hooks/useContentWidth';
 import { useLocale } from '@/hooks/useLocale';
+import { useShop } from '@/hooks/useShop';
 import type { staff } from '@/locales/staff';
 import { MenuGroup } from './MenuGroup';
 
@@ -91,9 +92,11 @@ export function StaffMoreScreen(): ReactNode {
 function PageGrid({ pages }: { pages: Page[] }): ReactNode {
   const { t } = useLocale();
   const columns = Math.max(1, Math.floor(useContentWidth() / MIN_ROW_WIDTH));
+  const offersUic = useShop()?.features.uic;
+  const offered = pages.filter(({ name }) => name !== 'recharges' || offersUic);
   return (
     <View style={styles.grid}>
-      {pages.map(({ name, icon, href }) => (
+      {offered.map(({ name, icon, href }) => (
         <View key={name} style={{ width: `${100 / columns}%` }}>
           <ProfileRow
             icon={icon}

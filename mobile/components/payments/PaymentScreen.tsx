@@ -3,8 +3,6 @@ import { formatRupees } from '@halbeej/core/values/money';
 import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '@/components/ui/Button';
-import { ProblemNotice } from '@/components/ui/Notice';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { Spinner } from '@/components/ui/Spinner';
@@ -14,7 +12,7 @@ import { useLocale } from '@/hooks/useLocale';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectCheckout } from '@/store/checkout';
 import { useOrderQuery } from '@/store/endpoints/orders';
-import { useReportPaymentMutation } from '@/store/endpoints/payments';
+import { NotPaidButton } from './NotPaidButton';
 import { usePaymentVerdict } from './useOnlinePayment';
 
 export function PaymentScreen({ orderId }: { orderId: string }): ReactNode {
@@ -40,7 +38,6 @@ export function PaymentScreen({ orderId }: { orderId: string }): ReactNode {
 function Waiting({ order, isPaying }: { order: Order; isPaying: boolean }): ReactNode {
   const { t } = useLocale();
   const { choice } = useAppSelector(selectCheckout);
-  const [report, { isLoading, error }] = useReportPaymentMutation();
   const method = t(`payments.methods.${isPaying && choice ? choice : 'online'}`);
 
   return (
@@ -62,16 +59,7 @@ function Waiting({ order, isPaying }: { order: Order; isPaying: boolean }): Reac
           {t(isPaying ? 'payments.payingHint' : 'payments.checkingHint')}
         </Text>
       </View>
-      <ProblemNotice error={error} />
-      {!isPaying && (
-        <Button
-          needsNetwork
-          variant="secondary"
-          label={t('payments.notPaid')}
-          loading={isLoading}
-          onPress={() => report({ params: { id: order.id }, body: { outcome: 'cancelled' } })}
-        />
-      )}
+      {!isPaying && <NotPaidButton id={order.id} />}
     </>
   );
 }

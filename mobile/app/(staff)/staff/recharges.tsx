@@ -1,0 +1,1 @@
+export { StaffRechargesScreen as default } from '@/components/uic/StaffRechargesScreen';
