@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useAskForName } from '@/components/auth/useAskForName';
 import { useCartUpkeep } from '@/components/cart/useCartUpkeep';
 import { useLostOrderWatch } from '@/components/checkout/useLostOrderWatch';
+import { useKeepHelp } from '@/components/help/useKeepHelp';
 import { usePush } from '@/components/notifications/usePush';
 import { useOpenPaymentWatch } from '@/components/payments/useOrderPayment';
 import { useAccountSync } from '@/hooks/useAccountSync';
@@ -13,6 +14,7 @@ export function Background(): ReactNode {
   useAccountSync();
   useAskForName();
   useCartUpkeep();
+  useKeepHelp();
   useLostOrderWatch();
   useOpenPaymentWatch();
   usePush();

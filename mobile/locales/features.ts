@@ -1,3 +1,4 @@
+export { about } from './about';
 export { account } from './account';
 export { addresses } from './addresses';
 export { auth } from './auth';
@@ -8,6 +9,7 @@ export { checkout } from './checkout';
 export { common } from './common';
 export { courier } from './courier';
 export { dashboard } from './dashboard';
+export { deletion } from './deletion';
 export { errors } from './errors';
 export { fieldErrors } from './fieldErrors';
 export { help } from './help';

@@ -1,3 +1,48 @@
 import { strings } from './strings';
 
-export const help = strings({ en: {}, hi: {} });
+export const help = strings({
+  en: {
+    talkToUs: 'Talk to us',
+    callSupport: 'Call support',
+    noDialler: 'This device cannot call. Dial {{phone}} from a phone.',
+    emptyTitle: 'No questions yet',
+    emptyHint: 'Answers to common questions will appear here.',
+    editor: {
+      add: 'Add a question',
+      addHint: 'Farmers read these under Help',
+      edit: 'Edit question',
+      emptyHint: 'Start with what farmers ask most on the phone.',
+      topic: 'Topic',
+      topicHint: 'Questions with the same topic are shown together.',
+      question: 'Question',
+      answer: 'Answer',
+      noHindi: 'No Hindi',
+      moveUp: 'Move up: {{name}}',
+      moveDown: 'Move down: {{name}}',
+      remove: 'Remove question',
+      removeTitle: 'Remove this question?',
+    },
+  },
+  hi: {
+    talkToUs: 'हमसे बात करें',
+    callSupport: 'हेल्पलाइन पर फ़ोन करें',
+    noDialler: 'इससे फ़ोन नहीं लग सकता। किसी फ़ोन से {{phone}} मिलाएँ।',
+    emptyTitle: 'अभी कोई सवाल नहीं',
+    emptyHint: 'आम सवालों के जवाब यहाँ दिखेंगे।',
+    editor: {
+      add: 'सवाल जोड़ें',
+      addHint: 'किसान इन्हें "मदद" में पढ़ते हैं',
+      edit: 'सवाल बदलें',
+      emptyHint: 'जो किसान फ़ोन पर सबसे ज़्यादा पूछते हैं, उसी से शुरू करें।',
+      topic: 'विषय',
+      topicHint: 'एक विषय के सवाल साथ में दिखते हैं।',
+      question: 'सवाल',
+      answer: 'जवाब',
+      noHindi: 'हिंदी नहीं है',
+      moveUp: 'ऊपर करें: {{name}}',
+      moveDown: 'नीचे करें: {{name}}',
+      remove: 'सवाल हटाएँ',
+      removeTitle: 'यह सवाल हटाएँ?',
+    },
+  },
+});

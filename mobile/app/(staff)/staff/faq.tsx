@@ -1,0 +1,1 @@
+export { FaqEditorScreen as default } from '@/components/faqEditor/FaqEditorScreen';
