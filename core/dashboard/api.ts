@@ -6,11 +6,13 @@ import { orderStatuses } from '../orders/status';
 /** Most urgent first. A new kind needs a query on the server, and a row and words in the app. */
 export const attentionKinds = [
   'overdue_orders',
+  'late_tickets',
   'stuck_refunds',
   'stuck_recharges',
   'flagged_rentals',
   'new_orders',
   'rental_requests',
+  'waiting_tickets',
   'waiting_invoices',
   'low_stock',
   'no_gst',

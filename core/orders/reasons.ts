@@ -8,7 +8,7 @@ export const failedDeliveryReasons = [
 
 export const cancelReasons = ['buyer_asked', 'out_of_stock', 'undeliverable', 'duplicate'] as const;
 
-const knownReasons = [...failedDeliveryReasons, ...cancelReasons];
+export const knownReasons = [...failedDeliveryReasons, ...cancelReasons];
 export type KnownReason = (typeof knownReasons)[number];
 
 /** An event's reason is one of these keys, which the app translates, or staff's own words. */

@@ -16,7 +16,7 @@ export const refundStatuses = ['pending', 'processed', 'failed'] as const;
 export const refundReasons = ['cancelled', 'late_payment', 'complaint', 'recharge_failed'] as const;
 export type RefundReason = (typeof refundReasons)[number];
 
-export const RefundReference = requiredText(80);
+export const MAX_REFERENCE_LENGTH = 80;
 
 export const Refund = z.object({
   id: z.string(),
@@ -39,7 +39,7 @@ const OwedRefund = Refund.extend({
 });
 export type OwedRefund = z.output<typeof OwedRefund>;
 
-export const PaidByHand = z.object({ reference: RefundReference });
+export const PaidByHand = z.object({ reference: requiredText(MAX_REFERENCE_LENGTH) });
 
 // The app knows a payment by the id of the order or recharge that it is for.
 export const paymentRoutes = {

@@ -30,6 +30,7 @@ const samples: Record<string, string> = {
   '/reviews/[productId]': '/products?sort=rating',
   '/staff/order/[id]': '/orders',
   '/staff/rental/[id]': '/rentals',
+  '/staff/ticket/[id]': '/tickets',
   '/tickets/[id]': '/tickets',
 };
 

@@ -15,6 +15,8 @@ import type { Db } from '../platform/database';
 import { inRentalQueue } from '../rentals/reading';
 import { rentals } from '../rentals/tables';
 import { stockLevels } from '../stock/tables';
+import { isPastDeadline } from '../tickets/reading';
+import { isWaiting, tickets } from '../tickets/tables';
 import { countStuckRecharges } from '../uic/reading';
 
 type Counter = (db: Db, now: Date) => Promise<number>;
@@ -26,11 +28,13 @@ function countRows(db: Db, fromWhere: SQL): Promise<number> {
 
 const counters: Record<AttentionKind, Counter> = {
   overdue_orders: async (db, now) => (await countBoard(db, now)).overdue,
+  late_tickets: (db, now) => countRows(db, sql`${tickets} where ${isPastDeadline(now)}`),
   stuck_refunds: countStuckRefunds,
   stuck_recharges: countStuckRecharges,
   new_orders: (db) => countRows(db, sql`${orders} where ${orders.status} = 'placed'`),
   flagged_rentals: (db) => countRows(db, sql`${rentals} where ${inRentalQueue.flagged}`),
   rental_requests: (db) => countRows(db, sql`${rentals} where ${inRentalQueue.requested}`),
+  waiting_tickets: (db) => countRows(db, sql`${tickets} where ${isWaiting}`),
   waiting_invoices: (db) => countRows(db, sql`${waitingInvoices}`),
   low_stock: (db) =>
     countRows(

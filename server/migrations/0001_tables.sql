@@ -1,5 +1,6 @@
 CREATE SEQUENCE "public"."order_numbers" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 100001 CACHE 1;--> statement-breakpoint
 CREATE SEQUENCE "public"."rental_numbers" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1001 CACHE 1;--> statement-breakpoint
+CREATE SEQUENCE "public"."ticket_numbers" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1001 CACHE 1;--> statement-breakpoint
 CREATE TABLE "farm_profiles" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"crops" text[] NOT NULL,
@@ -119,6 +120,15 @@ CREATE TABLE "unsent_codes" (
 	"order_id" uuid NOT NULL,
 	"next_check_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "faq_entries" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"topic" jsonb NOT NULL,
+	"question" jsonb NOT NULL,
+	"answer" jsonb NOT NULL,
+	"order" integer NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "changes" (
@@ -483,6 +493,34 @@ CREATE TABLE "stock_levels" (
 	CONSTRAINT "stock_levels_never_oversold" CHECK ("stock_levels"."held" between 0 and "stock_levels"."on_hand")
 );
 --> statement-breakpoint
+CREATE TABLE "ticket_replies" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"ticket_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"author_id" uuid,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "tickets" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"number" text DEFAULT 'T' || nextval('ticket_numbers') NOT NULL,
+	"order_id" uuid,
+	"rental_id" uuid,
+	"problem" text NOT NULL,
+	"text" text NOT NULL,
+	"status" text NOT NULL,
+	"refund_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"acknowledge_by" timestamp (3) with time zone NOT NULL,
+	"resolve_by" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "tickets_number_unique" UNIQUE("number"),
+	CONSTRAINT "tickets_about_one" CHECK (num_nonnulls("tickets"."order_id", "tickets"."rental_id") = 1),
+	CONSTRAINT "tickets_problem" CHECK ("tickets"."problem" in ('wrong', 'damaged', 'expired', 'late', 'other')),
+	CONSTRAINT "tickets_status" CHECK ("tickets"."status" in ('open', 'acknowledged', 'closed')),
+	CONSTRAINT "tickets_refund" CHECK ("tickets"."refund_id" is null or "tickets"."status" = 'closed')
+);
+--> statement-breakpoint
 CREATE TABLE "recharges" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid,
@@ -555,6 +593,12 @@ ALTER TABLE "reviews" ADD CONSTRAINT "reviews_order_id_orders_id_fk" FOREIGN KEY
 ALTER TABLE "search_keys" ADD CONSTRAINT "search_keys_term_id_search_terms_id_fk" FOREIGN KEY ("term_id") REFERENCES "public"."search_terms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "import_progress" ADD CONSTRAINT "import_progress_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stock_levels" ADD CONSTRAINT "stock_levels_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ticket_replies" ADD CONSTRAINT "ticket_replies_ticket_id_tickets_id_fk" FOREIGN KEY ("ticket_id") REFERENCES "public"."tickets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ticket_replies" ADD CONSTRAINT "ticket_replies_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tickets" ADD CONSTRAINT "tickets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tickets" ADD CONSTRAINT "tickets_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tickets" ADD CONSTRAINT "tickets_rental_id_rentals_id_fk" FOREIGN KEY ("rental_id") REFERENCES "public"."rentals"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tickets" ADD CONSTRAINT "tickets_refund_id_refunds_id_fk" FOREIGN KEY ("refund_id") REFERENCES "public"."refunds"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "recharges" ADD CONSTRAINT "recharges_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "recharges" ADD CONSTRAINT "recharges_uic_id_uics_id_fk" FOREIGN KEY ("uic_id") REFERENCES "public"."uics"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "recharges" ADD CONSTRAINT "recharges_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -623,6 +667,11 @@ CREATE INDEX "search_keys_by_key" ON "search_keys" USING gin ("keys" collate "C"
 CREATE INDEX "search_terms_by_term" ON "search_terms" USING btree ("term" collate "C");--> statement-breakpoint
 CREATE INDEX "search_terms_by_start" ON "search_terms" USING btree ("start_key" collate "C");--> statement-breakpoint
 CREATE INDEX "stock_levels_low" ON "stock_levels" USING btree ("product_id") WHERE "stock_levels"."is_low";--> statement-breakpoint
+CREATE INDEX "ticket_replies_by_ticket" ON "ticket_replies" USING btree ("ticket_id");--> statement-breakpoint
+CREATE INDEX "ticket_replies_by_author" ON "ticket_replies" USING btree ("author_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "tickets_one_waiting" ON "tickets" USING btree (coalesce(tickets.order_id, tickets.rental_id)) WHERE tickets.status <> 'closed';--> statement-breakpoint
+CREATE INDEX "tickets_waiting" ON "tickets" USING btree ("id") WHERE tickets.status <> 'closed';--> statement-breakpoint
+CREATE INDEX "tickets_by_user" ON "tickets" USING btree ("user_id","id");--> statement-breakpoint
 CREATE INDEX "recharges_by_user" ON "recharges" USING btree ("user_id","id");--> statement-breakpoint
 CREATE INDEX "recharges_by_card" ON "recharges" USING btree ("uic_id");--> statement-breakpoint
 CREATE INDEX "recharges_to_check" ON "recharges" USING btree ("next_check_at") WHERE "recharges"."next_check_at" is not null;--> statement-breakpoint

@@ -19,11 +19,13 @@ import { PanelRow } from './PanelRow';
 
 const rows: Record<AttentionKind, { icon: IconName; tone: Tone; href: Href }> = {
   overdue_orders: { icon: 'alarm-outline', tone: 'red', href: '/staff/orders?status=overdue' },
+  late_tickets: { icon: 'chatbubbles-outline', tone: 'red', href: '/staff/tickets' },
   stuck_refunds: { icon: 'arrow-undo-outline', tone: 'red', href: '/staff/refunds' },
   stuck_recharges: { icon: 'card-outline', tone: 'red', href: '/staff/recharges' },
   new_orders: { icon: 'receipt-outline', tone: 'blue', href: '/staff/orders?status=placed' },
   flagged_rentals: { icon: 'warning-outline', tone: 'red', href: '/staff/rentals?queue=flagged' },
   rental_requests: { icon: 'tractor', tone: 'blue', href: '/staff/rentals?queue=requested' },
+  waiting_tickets: { icon: 'chatbubbles-outline', tone: 'amber', href: '/staff/tickets' },
   waiting_invoices: { icon: 'document-text-outline', tone: 'amber', href: '/staff/invoices' },
   low_stock: { icon: 'cube-outline', tone: 'amber', href: '/staff/products?flag=low_stock' },
   no_gst: { icon: 'calculator-outline', tone: 'grey', href: '/staff/products?flag=no_gst' },

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { AddressText } from '@/components/addresses/AddressText';
 import { InvoiceLinks } from '@/components/invoices/InvoiceLinks';
 import { ReviewLink } from '@/components/reviews/ReviewLink';
+import { ProblemReports } from '@/components/tickets/ProblemReports';
 import { Card } from '@/components/ui/Card';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
@@ -62,6 +63,7 @@ function Details({ order }: { order: Order }): ReactNode {
           <AddressText address={order.addressSnapshot} />
         </Card>
       </OrderSection>
+      <ProblemReports about={{ kind: 'order', id: order.id }} />
       <CancelOrder order={order} />
     </>
   );
