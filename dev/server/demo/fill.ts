@@ -1,16 +1,20 @@
 import type { Server } from '@halbeej/server/createServer';
 import { addProducts } from './catalogue';
+import { addFaq } from './faq';
 import { addCampaigns, addMissingDeals, extendCampaigns } from './offers';
+import { addPast } from './past/replay';
 import { addPeople } from './people';
 import { addSettings } from './settings';
 import { addUic } from './uic';
 
 /** Fills an empty database, one step for each subject, through the server's own functions. */
 export async function fillDemoShop({ shop }: Server): Promise<void> {
-  const { staff, buyer } = await addPeople(shop);
+  const { staff, courier, buyer } = await addPeople(shop);
   await addSettings(shop);
+  await addFaq(shop);
   await addUic(shop, buyer.id);
   await addProducts(shop, staff.id);
+  await addPast(shop, buyer.id, { staffId: staff.id, courierId: courier.id });
   await addMissingDeals(shop);
   await addCampaigns(shop);
 }
