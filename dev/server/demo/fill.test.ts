@@ -1,13 +1,17 @@
 import { Category } from '@halbeej/core/catalogue/categories';
+import { orderStatuses } from '@halbeej/core/orders/status';
 import { DAY } from '@halbeej/core/values/time';
 import { beforeAll, expect, test } from 'vitest';
 import { emptyShop } from '../../../test/support/emptyShop';
+import { brokenInvariants } from '../../../test/support/invariants';
 import { newPerson } from '../../../test/support/people';
+import { PaymentsStandIn } from '../standIns/payments';
+import { UicStandIn } from '../standIns/uic';
 import { campaigns } from './campaigns';
 import { fillDemoShop, keepDemoFresh } from './fill';
 import { demoCoupons, demoProducts } from './landmarks';
 
-const server = await emptyShop();
+const server = await emptyShop({ payments: new PaymentsStandIn(), uic: new UicStandIn() });
 beforeAll(() => fillDemoShop(server), 180_000);
 
 const liveOffers = async () => (await server.guest.get('/offers')).items;
@@ -18,6 +22,22 @@ test('every category is stocked, and each product has a picture of its own', asy
   expect(new Set(products.map(({ category }) => category))).toEqual(new Set(Category.options));
   expect(new Set(products.map(({ images }) => images[0])).size).toBe(products.length);
   expect(products.filter(({ name }) => !name.hi)).toHaveLength(1);
+});
+
+test('the past holds orders in every status and many reviews, and its books balance', async () => {
+  const statuses = await server.sql('select status from orders');
+  expect(new Set(statuses.map(({ status }) => status))).toEqual(new Set(orderStatuses));
+  expect((await server.sql('select from products where rating_count > 0')).length).toBeGreaterThan(25);
+  expect(await server.sql('select from order_events where at > now()')).toEqual([]);
+  expect(await brokenInvariants(server.shop.pool)).toEqual([]);
+});
+
+test('nobody has bought a product that journeys rely on', async () => {
+  const bought = await server.sql(
+    'select sku from order_lines join products on products.id = product_id where sku = any($1)',
+    [Object.values(demoProducts).map(({ sku }) => sku)],
+  );
+  expect(bought).toEqual([]);
 });
 
 test.each([0, 1, 20, 401])('offers and deals are live on a start %i days later', async (days) => {
