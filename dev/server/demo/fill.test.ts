@@ -68,3 +68,14 @@ test('an offer that staff ended stays ended after a restart', async () => {
   await keepDemoFresh(server);
   expect(await liveOffers()).not.toContainEqual(expect.objectContaining({ id }));
 });
+
+test('a dozen machines are for rent, each with its own picture, and none is booked far ahead', async () => {
+  const { items } = await server.guest.get('/rental-listings');
+  expect(new Set(items.map(({ images }) => images[0])).size).toBe(12);
+  expect(new Set(items.map(({ district }) => district)).size).toBeGreaterThan(2);
+  expect(await server.sql('select from suppliers where not verified')).toHaveLength(1);
+  const [{ daysAhead }] = await server.sql(
+    'select max(end_date) - max(created_at)::date as "daysAhead" from rentals',
+  );
+  expect(daysAhead).toBeLessThanOrEqual(40);
+});

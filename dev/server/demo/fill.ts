@@ -4,6 +4,7 @@ import { addFaq } from './faq';
 import { addCampaigns, addMissingDeals, extendCampaigns } from './offers';
 import { addPast } from './past/replay';
 import { addPeople } from './people';
+import { addRentals } from './rentals';
 import { addSettings } from './settings';
 import { addUic } from './uic';
 
@@ -17,6 +18,7 @@ export async function fillDemoShop({ shop }: Server): Promise<void> {
   await addPast(shop, buyer.id, { staffId: staff.id, courierId: courier.id });
   await addMissingDeals(shop);
   await addCampaigns(shop);
+  await addRentals(shop, staff.id, buyer.id);
 }
 
 /** Run at each start, so that offers and deals are live however long ago the shop was filled. */
