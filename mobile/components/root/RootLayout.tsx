@@ -4,6 +4,7 @@ import { hide as hideSplash } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { Fragment, type ReactNode, useEffect } from 'react';
 import { Background } from '@/components/Background';
+import { iconFonts } from '@/components/ui/Icon';
 import { ToastProvider } from '@/components/ui/Toast';
 import { fonts } from '@/constants/fonts';
 import { colors } from '@/constants/theme';
@@ -22,7 +23,7 @@ function Screens(): ReactNode {
 }
 
 export function RootLayout(): ReactNode {
-  const [hasFonts, fontError] = useFonts(fonts);
+  const [hasFonts, fontError] = useFonts({ ...fonts, ...iconFonts });
   // The system's fonts are better than a splash screen that never ends.
   const isReady = hasFonts || fontError !== null;
 
