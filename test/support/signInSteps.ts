@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
-import type { JourneyServer } from './journey';
+import type { TestServer } from './server';
 
-export function latestCode(server: JourneyServer, phone: string) {
+export function latestCode(server: TestServer, phone: string) {
   return /\d{6}/.exec(server.sms.sentTo(phone)[0]!.text)![0];
 }
 
@@ -11,7 +11,7 @@ export async function askForCode(page: Page, typedNumber: string) {
 }
 
 /** Goes through the sign-in screens, which must be open. A new account needs a `name`. */
-export async function signInBySms(page: Page, server: JourneyServer, phone: string, name?: string) {
+export async function signInBySms(page: Page, server: TestServer, phone: string, name?: string) {
   await askForCode(page, phone);
   await expect(page.getByLabel('Code from the SMS')).toBeVisible();
   await page.getByLabel('Code from the SMS').fill(latestCode(server, phone));
