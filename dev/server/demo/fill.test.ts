@@ -27,7 +27,9 @@ test('every category is stocked, and each product has a picture of its own', asy
 test('the past holds orders in every status and many reviews, and its books balance', async () => {
   const statuses = await server.sql('select status from orders');
   expect(new Set(statuses.map(({ status }) => status))).toEqual(new Set(orderStatuses));
-  expect((await server.sql('select from products where rating_count > 0')).length).toBeGreaterThan(25);
+  expect((await server.sql('select from products where rating_count > 0')).length).toBeGreaterThan(
+    25,
+  );
   expect(await server.sql('select from order_events where at > now()')).toEqual([]);
   expect(await brokenInvariants(server.shop.pool)).toEqual([]);
 });
