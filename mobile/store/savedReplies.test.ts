@@ -150,8 +150,10 @@ test('only endpoints that say so are saved', async () => {
   expect([...disk.values()].join()).not.toContain('Asha');
 });
 
+const asOlderVersion = (saved: string) => saved.replace(/version\\":\d+/, 'version\\":0');
+
 test.each([
-  ['of another version', (saved: string) => saved.replace(/version\\":\d+/, 'version\\":0')],
+  ['of another version', asOlderVersion],
   ['that was cut short', (saved: string) => saved.slice(0, 40)],
 ])('a catalogue %s is discarded, and the language stays', async (_, spoil) => {
   const { store } = await seeProduct();
@@ -163,6 +165,19 @@ test.each([
   network.answer = () => 'no signal';
   const { result } = await open(() => [useProductPage().data, useLocale().language]);
   expect(result.current).toEqual([undefined, 'hi']);
+});
+
+test('the language and the session that an earlier release saved are kept', async () => {
+  const { store } = await open(useIsOnline);
+  await signIn(store, 'Asha');
+  await act(async () => store.dispatch(languageChosen('hi')));
+  await store.persistor.flush();
+  for (const [key, saved] of disk) disk.set(key, asOlderVersion(saved));
+
+  expect((await open(useIsOnline)).store.getState()).toMatchObject({
+    language: { chosen: 'hi' },
+    session: { user: { name: 'Asha' } },
+  });
 });
 
 test('after browsing 5,000 products, Home, the cart, the language and the latest lists survive', async () => {

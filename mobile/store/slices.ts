@@ -12,11 +12,10 @@ import { api } from './api';
 import { attempts } from './attempts';
 import { connection } from './connection';
 import { language } from './language';
-import { persisted } from './persisted';
+import { persisted, persistedShelf } from './persisted';
 import { push } from './push';
 import { recentSearches } from './recentSearches';
 import { session, signedOut } from './session';
-import { shelfReducer } from './shelves';
 import { personalStorage } from './storage';
 
 const fixedSlices = {
@@ -28,9 +27,9 @@ const fixedSlices = {
   attempts: persisted('attempts', personalStorage, attempts.reducer, ['keys']),
   recentSearches: persisted('recentSearches', personalStorage, recentSearches.reducer, ['queries']),
   shelves: combineReducers({
-    catalogue: persisted('catalogue', AsyncStorage, shelfReducer('catalogue'), ['replies'], SECOND),
-    cart: persisted('cart', personalStorage, shelfReducer('cart'), ['replies']),
-    personal: persisted('personal', personalStorage, shelfReducer('personal'), ['replies']),
+    catalogue: persistedShelf('catalogue', AsyncStorage, SECOND),
+    cart: persistedShelf('cart', personalStorage),
+    personal: persistedShelf('personal', personalStorage),
   }),
 };
 
