@@ -1,6 +1,8 @@
 import { DAY, HOUR } from '@halbeej/core/values/time';
+import { PushStandIn } from '@halbeej/dev-server/standIns/push';
 import { UicStandIn } from '@halbeej/dev-server/standIns/uic';
 import { expect, test } from 'vitest';
+import { apiClient } from '../../test/support/client';
 import {
   advanceOrder,
   deliveredOrder,
@@ -15,9 +17,11 @@ import { newProduct } from '../../test/support/products';
 import { openRecharge, paidRecharge } from '../../test/support/recharges';
 import { askToRent, moveRental, newListing } from '../../test/support/rentals';
 import { saveShopDetails } from '../../test/support/shopDetails';
-import { apiClient } from '../../test/support/client';
+import { TEXT_DELIVERY_CODE } from '../delivery/code';
+import { SEND_PUSH } from '../notifications/push';
 
-const server = await payingShop({ uic: new UicStandIn() });
+const push = new PushStandIn();
+const server = await payingShop({ uic: new UicStandIn(), push });
 const { staff, payments, guest } = server;
 await saveShopDetails(staff);
 const seed = await newProduct(server, {
@@ -58,8 +62,9 @@ test('no table holds a deleted buyer’s details, the tax records stand, and the
     line: 'Peepalwali Gali',
     landmark: 'Old Stepwell',
   };
+  const device = 'token-of-a-phone';
   const details = [
-    buyer.id,
+    device,
     'Zorawar',
     'चौहान',
     digits,
@@ -72,6 +77,7 @@ test('no table holds a deleted buyer’s details, the tax records stand, and the
 
   const { id: addressId } = await buyer.post('/addresses', address);
   await buyer.put('/me/farm', { crops: ['wheat'], district: 'Sitapur' });
+  await buyer.put('/me/device', { token: device });
   await buyer.post('/uic', { number: card });
   await paidRecharge(buyer, payments);
   await server.runJobs();
@@ -125,8 +131,10 @@ test('no table holds a deleted buyer’s details, the tax records stand, and the
     };
   };
   const before = await books();
-  expect(await tablesHolding(details.slice(1))).toEqual([
+  expect(await tablesHolding(details)).toEqual([
     'addresses',
+    'devices',
+    'notifications',
     'order_events',
     'orders',
     'refunds',
@@ -138,6 +146,12 @@ test('no table holds a deleted buyer’s details, the tax records stand, and the
     'users',
   ]);
 
+  const queued = await server.sql('select task_identifier as task from graphile_worker.jobs');
+  expect(queued).toEqual(
+    expect.arrayContaining([{ task: SEND_PUSH }, { task: TEXT_DELIVERY_CODE }]),
+  );
+  push.collect(device);
+
   expect(await buyer.delete('/me')).toMatchObject({ id: buyer.id, phone: buyer.phone });
   expect(await tablesHolding(details)).toEqual([]);
   expect(
@@ -145,8 +159,14 @@ test('no table holds a deleted buyer’s details, the tax records stand, and the
       'select from uics union all select from recharges where sealed_number is not null',
     ),
   ).toEqual([]);
+  // That a role was granted stays in the history, under an id that now leads nowhere.
+  expect(await tablesHolding([buyer.id])).toEqual(['changes']);
   await server.passTime(DAY);
   expect(await tablesHolding(details)).toEqual([]);
+  expect([...push.collect(device), ...server.sms.sentTo(buyer.phone)]).toEqual([]);
+  for (const list of ['orders', 'rentals', 'recharges', 'refunds', 'history', 'dashboard']) {
+    expect(JSON.stringify(await staff.get(`/staff/${list}`)), list).not.toContain(digits);
+  }
   expect(
     await server.sql('select last_error from graphile_worker.jobs where attempts > 0'),
   ).toEqual([]);

@@ -1,17 +1,6 @@
 import type { AddressSnapshot } from '@halbeej/core/addresses/api';
 import { knownReasons } from '@halbeej/core/orders/reasons';
-import {
-  and,
-  type Column,
-  eq,
-  inArray,
-  isNotNull,
-  isNull,
-  notInArray,
-  or,
-  type SQL,
-  sql,
-} from 'drizzle-orm';
+import { and, type Column, eq, inArray, notInArray, type SQL, sql } from 'drizzle-orm';
 import { lockUser } from '../accounts/lock';
 import { users } from '../accounts/tables';
 import type { UserRow } from '../accounts/users';
@@ -54,11 +43,10 @@ async function anonymiseOrders(tx: Tx, userId: string): Promise<void> {
       and(inArray(orderEvents.orderId, orderIds), notInArray(orderEvents.reason, knownReasons)),
     );
 
-  const isPaidByHand = or(isNull(refunds.paymentId), isNotNull(refunds.paidById));
   await tx
     .update(refunds)
     .set({ reference: '' })
-    .where(and(eq(refunds.userId, userId), isPaidByHand));
+    .where(and(eq(refunds.userId, userId), eq(refunds.status, 'processed')));
 }
 
 /**
