@@ -79,10 +79,10 @@ const isInOurEra = (value: string): boolean => value >= '2000' && value < '2200'
 /** A day in India, as `YYYY-MM-DD`. */
 export const CalendarDate = z.iso.date(because('bad_date')).refine(isInOurEra, because('bad_date'));
 
-/** A moment in a request. */
+/** A moment in a request. Clients write "always" as a very early start and a very late end. */
 export const InstantInput = z.iso
   .datetime({ offset: true, ...because('bad_date') })
-  .refine(isInOurEra, because('bad_date'));
+  .refine((value) => value >= '1970' && value < '9999', because('bad_date'));
 
 /** A moment in a reply: the server hands in a `Date` and the client reads ISO text. */
 export const Instant = z

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { pageOf } from '../api/paging';
+import { pageOf, PageQuery } from '../api/paging';
 import { route } from '../api/route';
 import { ProductCard } from '../catalogue/card';
 import { Offer } from '../offers/api';
@@ -52,6 +52,7 @@ export const homeRoutes = {
     path: '/recommendations',
     access: 'optional',
     summary: 'The ten products in stock that best fit my farm and what I have bought',
+    query: PageQuery,
     reply: pageOf(Recommendation),
   }),
 };

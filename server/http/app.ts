@@ -6,10 +6,11 @@ import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
 import { MINUTE } from '@halbeej/core/values/time';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
-import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import type * as z from 'zod';
 import { Refusal } from '../platform/refusal';
 import { sendError } from './errors';
+import { allowEmptyBody, forgivingValidator } from './plainRequests';
 import { RequestLog } from './requestLog';
 
 /** Fastify with everything that does not depend on a subject. */
@@ -29,7 +30,8 @@ export async function createHttpApp(
     return503OnClosing: false,
   });
 
-  app.setValidatorCompiler(validatorCompiler);
+  app.addHook('onRequest', allowEmptyBody);
+  app.setValidatorCompiler(forgivingValidator);
   // Parsing drops every field that the contract does not name, so a spare column cannot leak.
   app.setSerializerCompiler<z.ZodType>(
     ({ schema }) =>
