@@ -24,7 +24,7 @@ export function parsePin(typed: string): string | null {
 
 /** An Indian mobile number, as `+919876543210`. */
 export function parsePhone(typed: string): string | null {
-  const number = /^(?:\+91|91|0)?([6-9]\d{9})$/.exec(compact(typed))?.[1];
+  const number = /^(?:(?:\+|00)?91)?0?([6-9]\d{9})$/.exec(compact(typed))?.[1];
   return number ? `+91${number}` : null;
 }
 

@@ -45,7 +45,8 @@ describe('money', () => {
 
 describe('typed numbers', () => {
   test('a mobile number is the same with any prefix, spacing or digits', () => {
-    const [prefixes, gaps] = [fc.constantFrom('', '+91', '91', '0'), fc.constantFrom('', ' ', '-')];
+    const prefixes = fc.constantFrom('', '+91', '91', '0', '0091', '+91 0');
+    const gaps = fc.constantFrom('', ' ', '-');
     fc.assert(
       fc.property(fc.stringMatching(/^[6-9]\d{9}$/), prefixes, gaps, (number, prefix, gap) => {
         const typed = [prefix, number.slice(0, 5), number.slice(5)].join(gap);
