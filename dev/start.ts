@@ -7,7 +7,7 @@ import { startDevServer } from '@halbeej/dev-server/start';
 
 const apiPort = await freePort('PORT', 3000).catch(exitWithAdvice);
 const appPort = await freePort('APP_PORT', 8081).catch(exitWithAdvice);
-await startDevServer(apiPort).catch(exitWithAdvice);
+const stop = await startDevServer(apiPort).catch(exitWithAdvice);
 
 console.log(`App in a browser: http://localhost:${appPort}`);
 for (const { family, internal, address } of Object.values(networkInterfaces()).flatMap(
@@ -22,8 +22,7 @@ const expo = spawn(
   [createRequire(project).resolve('expo/bin/cli'), 'start', '--port', String(appPort)],
   {
     cwd: project,
-    // With no keyboard of its own, Expo leaves the logins and each SMS on the screen.
-    stdio: ['ignore', 'inherit', 'inherit'],
+    stdio: 'inherit',
     env: {
       // Development needs no Expo account or download.
       EXPO_OFFLINE: '1',
@@ -35,4 +34,5 @@ const expo = spawn(
   },
 );
 process.on('exit', () => expo.kill());
-expo.on('exit', (code) => process.exit(code ?? 0));
+// Expo has the keyboard, so Ctrl-C reaches the server as Expo's exit.
+expo.on('exit', (code) => (code ? process.exit(code) : stop()));

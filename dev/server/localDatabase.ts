@@ -4,12 +4,24 @@ import pg from 'pg';
 
 const socketFolders = ['/var/run/postgresql', '/tmp'];
 
-/** A database on the local PostgreSQL, reached as `psql` would: by socket, as the current user. */
-export function localDatabaseUrl(name: string): string {
-  const { PGHOST, PGPORT = '5432', PGUSER = userInfo().username } = process.env;
+function localDatabaseUrl(name: string): string {
+  const { PGHOST, PGPORT = '5432' } = process.env;
   const socket = socketFolders.find((folder) => existsSync(`${folder}/.s.PGSQL.${PGPORT}`));
   const host = encodeURIComponent(PGHOST ?? socket ?? 'localhost');
-  return `postgres://${encodeURIComponent(PGUSER)}@${host}:${PGPORT}/${name}`;
+  return `postgres://${host}:${PGPORT}/${name}`;
+}
+
+/** `DATABASE_URL`, or else the named local database, reached as `psql` would reach it. */
+export function databaseUrlOr(name: string): string {
+  // PostgreSQL allows a user with no host, but `URL` does not.
+  const url = new URL(
+    process.env.DATABASE_URL?.replace('@/', '@localhost/') || localDatabaseUrl(name),
+  );
+  // The driver looks for the current user only in $USER, which containers leave unset.
+  if (!url.username && !url.searchParams.has('user')) {
+    url.searchParams.set('user', process.env.PGUSER || userInfo().username);
+  }
+  return url.href;
 }
 
 /** Another database on the same server. */

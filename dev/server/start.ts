@@ -3,11 +3,12 @@ import { fillDemoShop, keepDemoFresh } from './demo/fill';
 import { testLogins } from './demo/logins';
 import { prepareDemoDatabase } from './demoDatabase';
 import { createDevServer } from './devServer';
-import { localDatabaseUrl } from './localDatabase';
+import { databaseUrlOr } from './localDatabase';
 import { SmsStandIn } from './standIns/sms';
 
-export async function startDevServer(port: number): Promise<void> {
-  const databaseUrl = process.env.DATABASE_URL || localDatabaseUrl('halbeej_dev');
+/** Gives the function that closes the server and ends the process. */
+export async function startDevServer(port: number): Promise<() => void> {
+  const databaseUrl = databaseUrlOr('halbeej_dev');
   await prepareDemoDatabase(databaseUrl, (server) => {
     console.log('Filling the demo shop. This happens once.');
     return fillDemoShop(server);
@@ -20,9 +21,10 @@ export async function startDevServer(port: number): Promise<void> {
   // Every interface, so that a phone on the same network can reach it.
   await server.app.listen({ port, host: '0.0.0.0' });
   await server.startJobs();
-  closeWithGrace({ delay: 2000, logger: false }, async ({ err }) => {
+  let closing: Promise<void> | undefined;
+  const { close } = closeWithGrace({ delay: 2000, logger: false }, async ({ err }) => {
     if (err) console.error(err);
-    await server.close();
+    await (closing ??= server.close());
   });
 
   console.log(`\nAPI: http://localhost:${port} (described at /openapi.json)`);
@@ -30,4 +32,5 @@ export async function startDevServer(port: number): Promise<void> {
   for (const [role, { phone, name }] of Object.entries(testLogins)) {
     console.log(`  ${role.padEnd(8)} ${phone}  ${name}`);
   }
+  return close;
 }

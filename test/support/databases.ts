@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
-import { administer, localDatabaseUrl, siblingUrl } from '@halbeej/dev-server/localDatabase';
+import { administer, databaseUrlOr, siblingUrl } from '@halbeej/dev-server/localDatabase';
 
-export const serverUrl = process.env.DATABASE_URL ?? localDatabaseUrl('postgres');
+export const serverUrl = databaseUrlOr('postgres');
 
 /** A throw-away database beside the one that `DATABASE_URL` names, which is left untouched. */
 export async function createScratchDatabase(template = 'template0') {
