@@ -81,6 +81,7 @@ test('the farm profile is checked, guarded against leaving, and saved', async ({
   await page.getByRole('button', { name: 'सेव करें' }).click();
   await expect(page.getByText('खेत की जानकारी सेव हो गई')).toBeVisible();
   expect(await buyer.get('/me/farm')).toEqual({
+    userId: buyer.id,
     crops: ['rice', 'wheat'],
     soilType: 'alluvial',
     landAcres: 2.5,

@@ -39,6 +39,9 @@ export const FarmProfile = z.object({
 });
 export type FarmProfile = z.output<typeof FarmProfile>;
 
+const SavedFarm = FarmProfile.extend({ userId: z.string() });
+export type SavedFarm = z.output<typeof SavedFarm>;
+
 export const accountRoutes = {
   requestCode: route({
     method: 'POST',
@@ -79,7 +82,7 @@ export const accountRoutes = {
     path: '/me/farm',
     access: 'user',
     summary: 'My farm profile',
-    reply: FarmProfile,
+    reply: SavedFarm,
   }),
   saveFarm: route({
     method: 'PUT',
@@ -87,6 +90,6 @@ export const accountRoutes = {
     access: 'user',
     summary: 'Save my farm profile',
     body: FarmProfile,
-    reply: FarmProfile,
+    reply: SavedFarm,
   }),
 };

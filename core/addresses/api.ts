@@ -35,7 +35,11 @@ export const AddressSnapshot = z.object({
 });
 export type AddressSnapshot = z.output<typeof AddressSnapshot>;
 
-export const Address = AddressSnapshot.extend({ id: z.string(), isDefault: z.boolean() });
+export const Address = AddressSnapshot.extend({
+  id: z.string(),
+  userId: z.string(),
+  isDefault: z.boolean(),
+});
 export type Address = z.output<typeof Address>;
 
 export const addressRoutes = {

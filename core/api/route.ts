@@ -15,8 +15,8 @@ export interface Route {
   query?: z.ZodType;
   headers?: z.ZodType;
   body?: z.ZodType;
-  /** The request is a multipart form with one `file` of at most this size. */
-  upload?: { maxBytes: number };
+  /** The request is a multipart form with one `file` of at most this size, and JSON `fields`. */
+  upload?: { maxBytes: number; fields?: z.ZodObject };
   /** The handler gets the body's bytes unparsed, as signature checks need. */
   rawBody?: true;
   /** A JSON schema, or the media type of a file. */

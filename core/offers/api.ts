@@ -43,7 +43,7 @@ export const offerRoutes = {
     access: 'public',
     summary: 'Live offers, newest first',
     query: PageQuery,
-    reply: pageOf(Offer),
+    reply: pageOf(Offer.extend({ productIds: z.array(z.string()) })),
   }),
   read: route({
     method: 'GET',

@@ -92,10 +92,9 @@ export const spreadsheetRoutes = {
     method: 'POST',
     path: '/staff/products/import',
     access: 'staff',
-    summary:
-      'Import a CSV or xlsx `file`. Optional JSON fields: `columns`, `defaults`, `categories`, `freshStockCount`, `sheet`',
+    summary: 'Import a CSV or xlsx `file`. Each of the other fields is sent as JSON',
     query: z.object({ dryRun: z.stringbool().default(false) }),
-    upload: { maxBytes: MAX_SHEET_BYTES },
+    upload: { maxBytes: MAX_SHEET_BYTES, fields: ImportOptions },
     reply: ImportReport,
   }),
   progress: route({

@@ -1,4 +1,4 @@
-import type { FarmProfile } from '@halbeej/core/accounts/api';
+import type { FarmProfile, SavedFarm } from '@halbeej/core/accounts/api';
 import { eq } from 'drizzle-orm';
 import { type Db, only } from '../platform/database';
 import { found } from '../platform/refusal';
@@ -32,12 +32,12 @@ export async function editUser(db: Db, id: string, changes: UserChanges): Promis
   return found(await db.update(users).set(changes).where(eq(users.id, id)).returning());
 }
 
-export async function readFarm(db: Db, userId: string): Promise<FarmProfile> {
+export async function readFarm(db: Db, userId: string): Promise<SavedFarm> {
   const [farm] = await db.select().from(farmProfiles).where(eq(farmProfiles.userId, userId));
-  return farm ?? { crops: [], soilType: null, landAcres: null, district: '' };
+  return farm ?? { userId, crops: [], soilType: null, landAcres: null, district: '' };
 }
 
-export async function saveFarm(db: Db, userId: string, farm: FarmProfile): Promise<FarmProfile> {
+export async function saveFarm(db: Db, userId: string, farm: FarmProfile): Promise<SavedFarm> {
   return only(
     await db
       .insert(farmProfiles)

@@ -58,7 +58,8 @@ export async function createHttpApp(
       info: { title: 'HalBeej API', version: '1' },
       components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
     },
-    transform: jsonSchemaTransform,
+    transform: ({ schema: { form, ...schema } = {}, ...route }) =>
+      jsonSchemaTransform({ ...route, schema: { body: form, ...schema } }),
   });
   return app;
 }

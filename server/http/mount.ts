@@ -9,21 +9,31 @@ declare module 'fastify' {
   interface FastifyRequest {
     caller: Caller | null;
   }
+  interface FastifySchema {
+    /** A multipart body. It is only described, as its handler reads and checks it. */
+    form?: z.ZodObject;
+  }
 }
 
 /** Says who is calling, or refuses them. */
 export type Gate = (access: Route['access'], authorization?: string) => Promise<Caller | null>;
 
-function schemaOf({ summary, access, params, query, headers, body, reply }: Route): FastifySchema {
+function schemaOf(route: Route): FastifySchema {
+  const { summary, access, params, query, headers, body, upload, reply } = route;
+  const tokens: FastifySchema['security'] = access === 'public' ? [] : [{ bearer: [] }];
   const success = 'file' in reply ? { content: { [reply.file]: { schema: z.file() } } } : reply;
   return {
     summary,
     description: `Access: ${access}.`,
-    security: access === 'public' ? [] : [{ bearer: [] }],
+    security: access === 'optional' ? [...tokens, {}] : tokens,
     ...(params && { params }),
     ...(query && { querystring: query }),
     ...(headers && { headers }),
     ...(body && { body }),
+    ...(upload && {
+      consumes: ['multipart/form-data'],
+      form: z.object({ file: z.file().max(upload.maxBytes), ...upload.fields?.shape }),
+    }),
     response: { 200: success, default: RefusalReply },
   };
 }

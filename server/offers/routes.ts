@@ -2,6 +2,7 @@ import { offerRoutes, staffOfferRoutes } from '@halbeej/core/offers/api';
 import { serve, type Subject } from '../http/endpoint';
 import { createOffer, editOffer, endOffer } from './editing';
 import { offerPreviewEndpoint } from './preview';
+import { withProductIds } from './productIds';
 import {
   listDeals,
   listLiveOffers,
@@ -14,7 +15,10 @@ import { dropPastPrices } from './reprice';
 
 export const offersSubject: Subject = {
   endpoints: [
-    serve(offerRoutes.list, ({ shop, query }) => listLiveOffers(shop.db, shop.now(), query)),
+    serve(offerRoutes.list, async ({ shop, query }) => {
+      const { items, nextCursor } = await listLiveOffers(shop.db, shop.now(), query);
+      return { items: await withProductIds(shop.db, items), nextCursor };
+    }),
     serve(offerRoutes.read, ({ shop, params }) => readOffer(shop.db, shop.now(), params.id)),
     serve(offerRoutes.products, ({ shop, params, query }) =>
       listOfferProducts(shop.db, shop.now(), params.id, query),
