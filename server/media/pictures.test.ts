@@ -31,6 +31,20 @@ test('a portrait photo comes out upright, small and without its location', async
   expect((await upload(photo)).body.path).toBe(path);
 });
 
+test('a photo with the faulty header of Samsung’s cameras is taken, and one cut short is not', async () => {
+  const noise = { type: 'gaussian', mean: 128, sigma: 30 };
+  const photo = await sharp({ create: { width: 400, height: 300, channels: 3, noise } })
+    .jpeg()
+    .toBuffer();
+  const { path } = (await upload(photo)).body;
+
+  const endOfSpectralSelection = photo.indexOf('ffda000c', 'hex') + 12;
+  const faulty = Buffer.from(photo);
+  faulty[endOfSpectralSelection] = 0;
+  expect((await upload(faulty)).body).toEqual({ path });
+  expect((await upload(photo.subarray(0, photo.length / 2))).code).toBe('not_a_picture');
+});
+
 test.each(['price list', '', '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'])(
   'the text %j named as a photo is refused',
   async (text) => {

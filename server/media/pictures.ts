@@ -28,16 +28,19 @@ async function toThumbnail(upright: Sharp, side = 320, quality = 72): Promise<Bu
 async function toSizes(file: Buffer): Promise<Record<Size, Buffer>> {
   // Loaded on first use: most server processes never see an upload.
   const { default: sharp } = await import('sharp');
-  const upright = sharp(file, { autoOrient: true });
-  if (!formats.includes((await upright.metadata()).format)) throw new Error('Not a photograph');
-  return { thumbnail: await toThumbnail(upright), detail: await toWebp(upright, 800, 72) };
+  try {
+    // By default a mere warning fails, and Samsung's cameras write JPEGs that raise one.
+    const upright = sharp(file, { autoOrient: true, failOn: 'error' });
+    if (!formats.includes((await upright.metadata()).format)) throw new Error('Not a photograph');
+    return { thumbnail: await toThumbnail(upright), detail: await toWebp(upright, 800, 72) };
+  } catch {
+    throw new Refusal('not_a_picture');
+  }
 }
 
 /** Stores a picture upright, resized and without its metadata, and gives its address. */
 export async function storePicture(db: Db, file: Buffer): Promise<string> {
-  const sizes = await toSizes(file).catch(() => {
-    throw new Refusal('not_a_picture');
-  });
+  const sizes = await toSizes(file);
   const hash = digest('sha256', sizes.detail, 'base64url').slice(0, 16);
   await db
     .insert(pictures)
