@@ -9,6 +9,22 @@ const count = z.coerce
   .int('must be a whole number')
   .min(1, 'must be 1 or more');
 
+// Fastify would read a count of hops, such as 1, as the address 0.0.0.1, and so trust no proxy.
+const proxy = z.union([
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+]);
+const proxies = z
+  .string()
+  .refine(
+    (list) => list.split(',').every((one) => proxy.safeParse(one.trim()).success),
+    'must be addresses or ranges, such as 10.0.0.0/8, separated by commas',
+  )
+  .refine((list) => !/\/0\b/.test(list), 'must not trust every address');
+
 export const DatabaseEnvironment = z.object({
   DATABASE_URL: required.regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
 });
@@ -31,7 +47,7 @@ export const ServerEnvironment = DatabaseEnvironment.extend({
   SMS_PER_DAY: count.default(5000),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number('must be a number').int().min(0).max(65_535).default(3000),
-  TRUST_PROXY: z.string().default('loopback'),
+  TRUST_PROXY: proxies.default('loopback'),
   REQUESTS_PER_MINUTE: count.default(6000),
   CODES_PER_HOUR: count.default(200),
   PROVIDERS_MODULE: optional,

@@ -67,6 +67,12 @@ test('every missing setting is named at once', async () => {
   }
 });
 
+test('a proxy setting that Fastify would misread or throw on is refused', () => {
+  const isTaken = (value) => ServerEnvironment.shape.TRUST_PROXY.safeParse(value).success;
+  expect(['1', 'true', 'proxy.example', '0.0.0.0/0', '10.0.0.1,'].filter(isTaken)).toEqual([]);
+  expect(isTaken('loopback, 10.0.0.0/8,192.0.2.7, fd00::/8')).toBe(true);
+});
+
 test('.env.example lists every setting and gives no secret a value', async () => {
   const example = parseEnv(await readFile(join(built.folder, '.env.example'), 'utf8'));
   expect(Object.keys(example).sort()).toEqual(Object.keys(ServerEnvironment.shape).sort());
