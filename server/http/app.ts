@@ -43,6 +43,11 @@ export async function createHttpApp(
     throw new Refusal('not_found');
   });
 
+  // A connection that was busy when the shutdown began would stay open, and hold it up, for 72 s.
+  app.addHook('preClose', async () => {
+    app.server.keepAliveTimeout = 1;
+  });
+
   // Tokens travel in a header, never a cookie, so another origin gains nothing by calling us.
   await app.register(cors, {
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],

@@ -1,5 +1,6 @@
 import type { RefusalReply } from '@halbeej/core/api/refusals';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { isOutage } from '../platform/outage';
 import { Refusal } from '../platform/refusal';
 
 function toRefusal(error: FastifyError): Refusal {
@@ -16,13 +17,14 @@ function toRefusal(error: FastifyError): Refusal {
   const status = error.statusCode ?? 500;
   if (status === 413) return new Refusal('too_large');
   if (status === 429) return new Refusal('too_often');
-  if (status === 503) return new Refusal('busy');
-  return new Refusal(status < 500 ? 'malformed' : 'server_error');
+  if (status < 500) return new Refusal('malformed');
+  return new Refusal(status === 503 || isOutage(error) ? 'busy' : 'server_error');
 }
 
 export function sendError(err: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const { status, code, message, details } = toRefusal(err);
-  if (status === 500) request.log.error({ err }, 'request failed');
+  const isFault = status === 500 || (status === 503 && isOutage(err));
+  if (isFault) request.log.error({ err }, 'request failed');
   const body: RefusalReply = { error: { code, message, details } };
   void reply.status(status).type('application/json').send(body);
 }

@@ -1,6 +1,7 @@
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { isOutage } from './outage';
 
 export type Db = NodePgDatabase;
 
@@ -19,6 +20,10 @@ export function openDatabase(url: string, log: Logger): Database {
     connectionString: url,
     connectionTimeoutMillis: 10_000,
     statement_timeout: 30_000,
+    // PostgreSQL enforces the limit above, so these are for when it has gone silent.
+    query_timeout: 35_000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 30_000,
     idle_in_transaction_session_timeout: 60_000,
     // Compiling a plan costs far more than any of our queries takes to run.
     options: '-c jit=off',
@@ -38,10 +43,15 @@ export function openDatabase(url: string, log: Logger): Database {
       const client = await pool.connect();
       const handle = handles.get(client) ?? drizzle(client, { casing: 'snake_case' });
       handles.set(client, handle);
+      let isBroken = false;
       try {
         return await handle.transaction(() => work(handle as Tx));
+      } catch (error) {
+        isBroken = isOutage(error);
+        throw error;
       } finally {
-        client.release();
+        // Unless told, the pool hands a dying connection to the next in line.
+        client.release(isBroken);
       }
     },
   };

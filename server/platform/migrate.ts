@@ -8,6 +8,7 @@ import { workerLogger } from './worker';
 
 export async function migrate(databaseUrl: string, log: Logger): Promise<void> {
   const client = new pg.Client(databaseUrl);
+  client.on('error', (err) => log.warn({ err }, 'database connection lost'));
   await client.connect();
   try {
     // Servers that start together take turns. Closing the connection frees the lock.

@@ -22,8 +22,8 @@ export function backOff(since: Date, now: Date): Date {
 
 /**
  * The jobs that check each row of a table at its `nextCheckAt`. Whoever first sets that column
- * queues `name` with it. The row, not the queue, says what is due: a job whose process was killed
- * stays locked for hours, so a sweep queues again whatever is overdue.
+ * queues `name` with it. The row, not the queue, says what is due: a job that has failed often
+ * waits for hours, so a sweep queues again whatever is overdue.
  */
 export function recheckJobs(name: string, table: Checked, check: Check): Job[] {
   async function checkIfDue(shop: Shop, id: string): Promise<void> {

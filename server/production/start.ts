@@ -6,6 +6,7 @@ import { createServer } from '../createServer';
 import { serverFile } from '../files';
 import { createLog } from '../platform/log';
 import { migrate } from '../platform/migrate';
+import { isOutage } from '../platform/outage';
 import { gatewaySender } from '../sms/gateway';
 import { readEnvironment, ServerEnvironment } from './environment';
 import { loadProviders } from './providers';
@@ -42,11 +43,20 @@ export async function start(): Promise<void> {
     },
     { ...providers, sms, clock: { now: () => new Date() } },
   );
+  // graphile-worker does not await the query that ends a job. If that query loses its connection,
+  // the job is freed later and the server must stay up.
+  process.on('unhandledRejection', (err) => {
+    if (!isOutage(err)) throw err;
+    log.warn({ err }, 'database connection lost');
+  });
   await server.startJobs();
   await server.app.listen({ host: settings.HOST, port: settings.PORT });
 
-  closeWithGrace({ delay: 20 * SECOND, logger: log }, async ({ err, signal }) => {
-    log[err ? 'error' : 'info']({ err, signal }, 'closing');
-    await server.close();
-  });
+  closeWithGrace(
+    { delay: 20 * SECOND, logger: log, skip: ['unhandledRejection'] },
+    async ({ err, signal }) => {
+      log[err ? 'error' : 'info']({ err, signal }, 'closing');
+      await server.close();
+    },
+  );
 }
