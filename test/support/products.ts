@@ -6,7 +6,7 @@ import type * as z from 'zod';
 /** The body of `POST /staff/products` for a ₹150 seed. */
 export function aProduct(fields: Partial<z.input<typeof NewProduct>> = {}) {
   return {
-    category: 'seeds',
+    category: 'seeds' as const,
     name: { en: 'Wheat seed', hi: 'गेहूँ का बीज' },
     brand: 'Annapurna',
     packSize: '1 kg',

@@ -97,14 +97,20 @@ export class PaymentsStandIn implements PaymentProvider {
     await this.memory.set(reference, { ...bill, charge: { state: 'failed' } });
   }
 
-  /** Gives the shop's HTTP status. Calling it again repeats the event. */
-  async sendWebhook(reference: string): Promise<number> {
-    if (!this.app) throw new Error('Mount the payments stand-in on a server first');
+  /** The signed event for a payment as it now stands. */
+  async webhook(reference: string): Promise<{ payload: string; headers: Record<string, string> }> {
     const { charge } = await this.bill(reference);
     const payload = JSON.stringify({ eventId: `${reference}.${charge.state}`, reference });
     const headers = { 'content-type': 'application/json', 'x-signature': sign(payload) };
+    return { payload, headers };
+  }
+
+  /** Gives the shop's HTTP status. Calling it again repeats the event. */
+  async sendWebhook(reference: string): Promise<number> {
+    if (!this.app) throw new Error('Mount the payments stand-in on a server first');
+    const event = await this.webhook(reference);
     const url = paymentRoutes.webhook.path;
-    return (await this.app.inject({ method: 'POST', url, payload, headers })).statusCode;
+    return (await this.app.inject({ method: 'POST', url, ...event })).statusCode;
   }
 
   private async bill(reference: string): Promise<Bill> {
