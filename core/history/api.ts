@@ -5,7 +5,7 @@ import { route } from '../api/route';
 import { Bilingual } from '../values/language';
 import { changeKinds } from './kinds';
 
-/** `price` covers the MRP too. */
+/** `price` covers the MRP too, and a rental listing's rate and deposit. */
 export const historyTopics = ['price', 'stock', 'order', 'role'] as const;
 export type HistoryTopic = (typeof historyTopics)[number];
 
@@ -13,7 +13,7 @@ export const HistoryEntry = z.object({
   id: z.string(),
   kind: z.enum([...changeKinds, 'order']),
   subjectId: z.string(),
-  /** The product's name, the order's number, or the account's name. Null once that is deleted. */
+  /** The product's or listing's name, the order's number, or the account's name. Null once that is deleted. */
   subject: Bilingual.nullable(),
   packSize: z.string().nullish(),
   /** Paise, units, a role or a status, as the kind implies. An order's move has only `after`. */

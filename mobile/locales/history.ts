@@ -4,7 +4,14 @@ export const history = strings({
   en: {
     all: 'All',
     topics: { price: 'Prices', stock: 'Stock', order: 'Orders', role: 'Roles' },
-    kinds: { price: 'Price', mrp: 'MRP', stock: 'Stock', role: 'Role' },
+    kinds: {
+      price: 'Price',
+      mrp: 'MRP',
+      daily_rate: 'Daily rate',
+      deposit: 'Deposit',
+      stock: 'Stock',
+      role: 'Role',
+    },
     change: '{{kind}}: {{before}} to {{after}}',
     order: 'Order {{number}}',
     deletedAccount: 'Deleted account',
@@ -18,7 +25,14 @@ export const history = strings({
   hi: {
     all: 'सभी',
     topics: { price: 'दाम', stock: 'स्टॉक', order: 'ऑर्डर', role: 'टीम' },
-    kinds: { price: 'दाम', mrp: 'MRP', stock: 'स्टॉक', role: 'काम' },
+    kinds: {
+      price: 'दाम',
+      mrp: 'MRP',
+      daily_rate: 'रोज़ का किराया',
+      deposit: 'ज़मानत',
+      stock: 'स्टॉक',
+      role: 'काम',
+    },
     change: '{{kind}}: {{before}} से {{after}}',
     order: 'ऑर्डर {{number}}',
     deletedAccount: 'हटाया गया खाता',

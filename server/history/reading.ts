@@ -1,5 +1,10 @@
 import type { Page } from '@halbeej/core/api/paging';
-import { type HistoryEntry, type HistoryQuery, type HistoryTopic, historyTopics } from '@halbeej/core/history/api';
+import {
+  type HistoryEntry,
+  type HistoryQuery,
+  type HistoryTopic,
+  historyTopics,
+} from '@halbeej/core/history/api';
 import type { ChangeKind } from '@halbeej/core/history/kinds';
 import { and, type Column, desc, eq, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
@@ -9,12 +14,13 @@ import { products } from '../catalogue/tables';
 import { orderEvents, orders } from '../orders/tables';
 import type { Db } from '../platform/database';
 import { before as olderThan, toPage } from '../platform/paging';
+import { listings } from '../rentals/tables';
 import { changes } from './tables';
 
 type Entry = z.input<typeof HistoryEntry>;
 
 const kindsOf: Record<HistoryTopic, Entry['kind'][]> = {
-  price: ['price', 'mrp'],
+  price: ['price', 'mrp', 'daily_rate', 'deposit'],
   stock: ['stock'],
   order: ['order'],
   role: ['role'],
@@ -33,11 +39,13 @@ async function readChanges(db: Db, ofKind: ChangeKind, query: HistoryQuery): Pro
       change: { id, kind, subjectId, before, after, reason, note, at },
       product: products.name,
       packSize: products.packSize,
+      listing: listings.title,
       account: nameOf(users),
       by: nameOf(authors),
     })
     .from(changes)
     .leftJoin(products, eq(products.id, subjectId))
+    .leftJoin(listings, eq(listings.id, subjectId))
     .leftJoin(users, eq(users.id, subjectId))
     .leftJoin(authors, eq(authors.id, changes.authorId))
     .where(
@@ -49,10 +57,10 @@ async function readChanges(db: Db, ofKind: ChangeKind, query: HistoryQuery): Pro
     )
     .orderBy(desc(id))
     .limit(query.limit + 1);
-  return rows.map(({ change, product, account, ...rest }) => ({
+  return rows.map(({ change, product, listing, account, ...rest }) => ({
     ...change,
     ...rest,
-    subject: account ? { en: account } : product,
+    subject: account ? { en: account } : (product ?? listing),
   }));
 }
 
@@ -60,7 +68,15 @@ async function readOrderMoves(db: Db, query: HistoryQuery): Promise<Entry[]> {
   if (query.productId) return [];
   const { id, orderId: subjectId, status: after, reason, at } = orderEvents;
   const rows = await db
-    .select({ id, subjectId, after, reason, at, subject: { en: orders.number }, by: nameOf(authors) })
+    .select({
+      id,
+      subjectId,
+      after,
+      reason,
+      at,
+      subject: { en: orders.number },
+      by: nameOf(authors),
+    })
     .from(orderEvents)
     .innerJoin(orders, eq(orders.id, subjectId))
     .leftJoin(authors, eq(authors.id, orderEvents.authorId))
@@ -74,7 +90,9 @@ async function readOrderMoves(db: Db, query: HistoryQuery): Promise<Entry[]> {
 export async function readHistory(db: Db, query: HistoryQuery): Promise<Page<Entry>> {
   const kinds = (query.kind ? [query.kind] : historyTopics).flatMap((topic) => kindsOf[topic]);
   const walks = await Promise.all(
-    kinds.map((kind) => (kind === 'order' ? readOrderMoves(db, query) : readChanges(db, kind, query))),
+    kinds.map((kind) =>
+      kind === 'order' ? readOrderMoves(db, query) : readChanges(db, kind, query),
+    ),
   );
   const newestFirst = walks.flat().sort((a, b) => (a.id < b.id ? 1 : -1));
   return toPage(newestFirst, query.limit);

@@ -8,7 +8,7 @@ export const changes = pgTable(
   {
     ...primaryId,
     kind: text({ enum: changeKinds }).notNull(),
-    /** The product or account that changed. */
+    /** The product, rental listing or account that changed. */
     subjectId: uuid().notNull(),
     before: text().notNull(),
     after: text().notNull(),

@@ -141,7 +141,7 @@ CREATE TABLE "changes" (
 	"note" text,
 	"author_id" uuid,
 	"at" timestamp (3) with time zone NOT NULL,
-	CONSTRAINT "changes_kind" CHECK ("changes"."kind" in ('price', 'mrp', 'stock', 'role'))
+	CONSTRAINT "changes_kind" CHECK ("changes"."kind" in ('price', 'mrp', 'daily_rate', 'deposit', 'stock', 'role'))
 );
 --> statement-breakpoint
 CREATE TABLE "product_tags" (

@@ -5,7 +5,7 @@ import { askToRent, newListing, newSupplier } from '../../test/support/rentals';
 
 const server = await emptyShop();
 const { guest } = server;
-const staff = await newPerson(server, 'staff');
+const staff = await newPerson(server, 'staff', 'Anita');
 const unverified = await newSupplier(staff, { name: 'Balaji', verified: false });
 
 for (const [en, district, fields] of [
@@ -52,6 +52,22 @@ test('staff find hidden listings and unverified suppliers too', async () => {
   expect(await titles(staff, '/staff/rental-listings?search=nashik')).toBe('Hidden');
   expect(await titles(staff, '/staff/rental-listings?search=bala')).toBe('Unverified');
   expect((await staff.get('/staff/suppliers?search=bala')).items).toEqual([unverified]);
+});
+
+test('staff search by words in any order, and by a phone number as the app shows it', async () => {
+  expect(await titles(staff, '/staff/rental-listings?search=Lucknow, unverified')).toBe(
+    'Unverified',
+  );
+  const supplier = await newSupplier(staff, { phone: '+919415012345' });
+  expect((await staff.get('/staff/suppliers?search=94150 12345')).items).toEqual([supplier]);
+});
+
+test('the history says who changed a daily rate', async () => {
+  const listing = await newListing(staff, { active: false });
+  await staff.put(`/staff/rental-listings/${listing.id}`, { ...listing, dailyRatePaise: 90_000 });
+  expect((await staff.get('/staff/history?kind=price')).items).toMatchObject([
+    { kind: 'daily_rate', subject: listing.title, before: '80000', after: '90000', by: 'Anita' },
+  ]);
 });
 
 test('an edit made from an old copy is refused', async () => {

@@ -3,6 +3,7 @@ import type { ListingEdit, ListingInput, StaffListing } from '@halbeej/core/rent
 import type { SearchedPage } from '@halbeej/core/rentals/suppliers';
 import { and, eq, ne, sql } from 'drizzle-orm';
 import { requirePictures } from '../catalogue/pictures';
+import { type Author, type Change, recordChanges } from '../history/record';
 import { newId } from '../platform/columns';
 import type { Db, Tx } from '../platform/database';
 import { before, toPage } from '../platform/paging';
@@ -47,10 +48,21 @@ export async function addListing(tx: Tx, input: ListingInput): Promise<StaffList
   return readStaffListing(tx, id);
 }
 
+function priceChanges(old: StaffListing, edited: ListingInput): Change[] {
+  const prices = [
+    ['daily_rate', old.dailyRatePaise, edited.dailyRatePaise],
+    ['deposit', old.depositPaise, edited.depositPaise],
+  ] as const;
+  return prices.flatMap(([kind, before, after]) =>
+    before === after ? [] : { kind, subjectId: old.id, before: `${before}`, after: `${after}` },
+  );
+}
+
 export async function editListing(
   tx: Tx,
   id: string,
   { version, ...input }: ListingEdit,
+  author: Author,
 ): Promise<StaffListing> {
   await lockListings(tx, eq(listings.id, id));
   const old = await readStaffListing(tx, id);
@@ -63,5 +75,6 @@ export async function editListing(
   }
   const values = { ...(await checkedValues(tx, id, input)), version: version + 1 };
   await tx.update(listings).set(values).where(eq(listings.id, id));
+  await recordChanges(tx, author, priceChanges(old, input));
   return readStaffListing(tx, id);
 }

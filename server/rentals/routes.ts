@@ -53,8 +53,8 @@ export const rentalsSubject: Subject = {
     serve(staffListingRoutes.add, ({ shop, body }) =>
       shop.transaction((tx) => addListing(tx, body)),
     ),
-    serve(staffListingRoutes.edit, ({ shop, params, body }) =>
-      shop.transaction((tx) => editListing(tx, params.id, body)),
+    serve(staffListingRoutes.edit, ({ shop, user, params, body }) =>
+      shop.transaction((tx) => editListing(tx, params.id, body, { id: user.id, at: shop.now() })),
     ),
   ],
   // India's midnight is at half past the hour in UTC. The other runs make up for a missed one.

@@ -19,6 +19,8 @@ import { type Locale, useLocale } from '@/hooks/useLocale';
 const looks: Record<HistoryEntry['kind'], { icon: IconName; tone: Tone }> = {
   price: { icon: 'pricetag-outline', tone: 'green' },
   mrp: { icon: 'pricetag-outline', tone: 'green' },
+  daily_rate: { icon: 'tractor', tone: 'green' },
+  deposit: { icon: 'tractor', tone: 'green' },
   stock: { icon: 'cube-outline', tone: 'amber' },
   order: { icon: 'receipt-outline', tone: 'blue' },
   role: { icon: 'people-outline', tone: 'grey' },

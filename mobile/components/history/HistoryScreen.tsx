@@ -16,6 +16,7 @@ import { HistoryRow } from './HistoryRow';
 import { ProductPicker } from './ProductPicker';
 
 const productTopics: readonly HistoryTopic[] = ['price', 'stock'];
+const productKinds: readonly HistoryEntry['kind'][] = ['price', 'mrp', 'stock'];
 
 export function HistoryScreen({ productId }: { productId?: string }): ReactNode {
   const { t, local } = useLocale();
@@ -33,7 +34,8 @@ export function HistoryScreen({ productId }: { productId?: string }): ReactNode 
   };
   const opener = ({ kind: entryKind, subjectId }: HistoryEntry): (() => void) | undefined => {
     if (entryKind === 'order') return () => router.push(`/staff/order/${subjectId}`);
-    return productId || entryKind === 'role' ? undefined : () => showProduct(subjectId);
+    const opensProduct = !productId && productKinds.includes(entryKind);
+    return opensProduct ? () => showProduct(subjectId) : undefined;
   };
 
   return (
