@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { ContactRow } from '@/components/board/ContactRow';
 import { OrderSection } from '@/components/orders/OrderSection';
+import { ProblemReports } from '@/components/tickets/ProblemReports';
 import { Card } from '@/components/ui/Card';
 import { LinkText } from '@/components/ui/LinkText';
 import { Notice } from '@/components/ui/Notice';
@@ -60,6 +61,7 @@ function Details({ rental }: { rental: Rental }): ReactNode {
         </Card>
       </OrderSection>
       <RentalRecord rental={rental} />
+      <ProblemReports about={{ kind: 'rental', id: rental.id }} />
       <CancelRental rental={rental} />
     </>
   );
