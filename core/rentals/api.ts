@@ -5,6 +5,7 @@ import { pageOf, PageQuery } from '../api/paging';
 import { route } from '../api/route';
 import { Bilingual } from '../values/language';
 import { rentalReasons, rentalStatuses } from './status';
+import { SearchedPage } from './suppliers';
 
 const Status = z.enum(rentalStatuses);
 
@@ -69,6 +70,9 @@ export const rentalQueues = [
 ] as const;
 export type RentalQueue = (typeof rentalQueues)[number];
 
+const QueueQuery = SearchedPage.extend({ queue: z.enum(rentalQueues).default('all') });
+export type QueueQuery = z.output<typeof QueueQuery>;
+
 /** Staff's own words, which the buyer reads. */
 export const MoveNote = z.object({ note: freeText(300).optional() });
 
@@ -113,8 +117,9 @@ export const staffRentalRoutes = {
     method: 'GET',
     path: '/staff/rentals',
     access: 'staff',
-    summary: 'A queue of rentals by their first day, or all of them newest first',
-    query: PageQuery.extend({ queue: z.enum(rentalQueues).default('all') }),
+    summary:
+      "A queue of rentals by first day, or all newest first, searched by number or farmer's phone",
+    query: QueueQuery,
     reply: pageOf(StaffRental),
   }),
   read: route({

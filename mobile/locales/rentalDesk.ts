@@ -10,6 +10,9 @@ export const rentalDesk = strings({
       flagged: 'Flagged',
       all: 'All',
     },
+    search: 'Rental or mobile number',
+    notFound: 'No rental found',
+    notFoundHint: 'Type the whole rental number, or the farmer’s 10-digit mobile number.',
     emptyQueue: 'Nothing here now',
     queueHints: {
       requested: 'Farmers’ requests wait here. One still unanswered on its first day is rejected.',
@@ -106,6 +109,9 @@ export const rentalDesk = strings({
       flagged: 'ध्यान दें',
       all: 'सभी',
     },
+    search: 'बुकिंग नंबर या मोबाइल नंबर',
+    notFound: 'कोई बुकिंग नहीं मिली',
+    notFoundHint: 'पूरा बुकिंग नंबर या किसान का 10 अंकों का मोबाइल नंबर लिखें।',
     emptyQueue: 'यहाँ अभी कुछ नहीं',
     queueHints: {
       requested: 'किसानों की नई बुकिंग यहाँ आती हैं। पहले दिन तक जवाब न देने पर बुकिंग नामंज़ूर हो जाती है।',

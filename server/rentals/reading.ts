@@ -1,6 +1,7 @@
 import type { Page, PageQuery } from '@halbeej/core/api/paging';
-import type { RentalQueue, rentalRoutes, StaffRental } from '@halbeej/core/rentals/api';
+import type { QueueQuery, RentalQueue, rentalRoutes, StaffRental } from '@halbeej/core/rentals/api';
 import { booked } from '@halbeej/core/rentals/status';
+import { parsePhone, toAsciiDigits } from '@halbeej/core/values/digits';
 import { and, asc, desc, eq, getTableColumns, inArray, type SQL, sql } from 'drizzle-orm';
 import type * as z from 'zod';
 import { users } from '../accounts/tables';
@@ -82,15 +83,23 @@ export async function readRental(db: Db, id: string): Promise<StaffView> {
   return found(await findRentals(db, eq(rentals.id, id)));
 }
 
+function withNumberOrPhone(search: string): SQL {
+  const phone = parsePhone(search);
+  if (!phone) return eq(rentals.number, `R${toAsciiDigits(search).replace(/\D/g, '')}`);
+  return sql`${rentals.userId} = (select id from ${users} farmer where farmer.phone = ${phone})`;
+}
+
 export async function listQueue(
   db: Db,
-  { queue, cursor, limit }: PageQuery & { queue: RentalQueue },
+  { queue, search, cursor, limit }: QueueQuery,
 ): Promise<Page<StaffView>> {
   const { id, startDate } = rentals;
-  if (queue === 'all') return toPage(await findRentals(db, before(id, cursor), limit + 1), limit);
+  const sought = search ? withNumberOrPhone(search) : undefined;
+  if (queue === 'all')
+    return toPage(await findRentals(db, and(sought, before(id, cursor)), limit + 1), limit);
   const afterCursor = cursor
     ? sql`(${startDate}, ${id}) > (select start_date, id from ${rentals} seen where seen.id = ${cursor})`
     : undefined;
-  const waiting = and(inRentalQueue[queue], afterCursor);
+  const waiting = and(inRentalQueue[queue], sought, afterCursor);
   return toPage(await findRentals(db, waiting, limit + 1, [asc(startDate), asc(id)]), limit);
 }

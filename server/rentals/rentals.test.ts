@@ -224,6 +224,15 @@ test('the queue pages through requests by their first day, and the dashboard cou
   expect((await staff.get('/staff/dashboard')).attention.rental_requests).toBe(items.length);
 });
 
+test("staff find a rental by its number or the farmer's phone, as a caller says them", async () => {
+  const [farmer, tractor] = [await newPerson(server), await newListing(staff)];
+  const { id, number } = await askToRent(server, farmer, tractor);
+  for (const search of [number, `r ${number.slice(1)}`, number.slice(1), farmer.phone.slice(3)]) {
+    expect((await staff.get(`/staff/rentals?search=${search}`)).items).toMatchObject([{ id }]);
+  }
+  expect((await staff.get('/staff/rentals?search=nobody')).items).toEqual([]);
+});
+
 test("a leaving farmer's rentals are cancelled and blanked, but not while they have a machine", async () => {
   const [farmer, tractor] = [await newPerson(server), await newListing(staff)];
   await farmer.post('/addresses', anAddress);

@@ -4,12 +4,13 @@ import { usePolling } from '@/components/courier/usePolling';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
-import { Screen } from '@/components/ui/Screen';
+import { useDebounced } from '@/hooks/useDebounced';
 import { useFreshOnFocus } from '@/hooks/useFreshOnFocus';
 import { useLocale } from '@/hooks/useLocale';
 import { useRentalQueueInfiniteQuery } from '@/store/endpoints/rentalDesk';
 import { QueueCard } from './QueueCard';
 import type { RentalTask } from './RentalSteps';
+import { SearchedScreen } from './SearchedScreen';
 import { StepDialog } from './StepDialog';
 
 interface Props {
@@ -17,12 +18,22 @@ interface Props {
   onChoose: (queue: RentalQueue) => void;
 }
 
-export function QueueScreen({ queue, onChoose }: Props): ReactNode {
+export function QueueScreen({ queue: chosen, onChoose }: Props): ReactNode {
   const { t } = useLocale();
-  const query = useFreshOnFocus(useRentalQueueInfiniteQuery({ query: { queue } }, usePolling()));
+  const [typed, setTyped] = useState('');
+  const search = useDebounced(typed.trim() || undefined);
+  const queue = search ? 'all' : chosen;
+  const query = useFreshOnFocus(
+    useRentalQueueInfiniteQuery({ query: { queue, search } }, usePolling()),
+  );
   const [task, setTask] = useState<RentalTask>();
   return (
-    <Screen wide body="fixed" title={t('staff.pages.rentals')}>
+    <SearchedScreen
+      title={t('staff.pages.rentals')}
+      searchLabel={t('rentalDesk.search')}
+      search={typed}
+      onSearch={setTyped}
+    >
       <PagedList
         query={query}
         skeletonHeight={260}
@@ -33,7 +44,10 @@ export function QueueScreen({ queue, onChoose }: Props): ReactNode {
                 key={one}
                 label={t(`rentalDesk.queues.${one}`)}
                 selected={one === queue}
-                onPress={() => onChoose(one)}
+                onPress={() => {
+                  setTyped('');
+                  onChoose(one);
+                }}
               />
             ))}
           </ChipRow>
@@ -42,12 +56,12 @@ export function QueueScreen({ queue, onChoose }: Props): ReactNode {
         empty={
           <EmptyState
             icon="calendar-outline"
-            title={t('rentalDesk.emptyQueue')}
-            hint={t(`rentalDesk.queueHints.${queue}`)}
+            title={t(search ? 'rentalDesk.notFound' : 'rentalDesk.emptyQueue')}
+            hint={t(search ? 'rentalDesk.notFoundHint' : `rentalDesk.queueHints.${queue}`)}
           />
         }
       />
       {task && <StepDialog {...task} onClose={() => setTask(undefined)} />}
-    </Screen>
+    </SearchedScreen>
   );
 }
