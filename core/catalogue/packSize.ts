@@ -38,7 +38,7 @@ const shownIn: Record<Quantity['unit'], [large: Measure, small: Measure]> = {
   piece: [piece, piece],
 };
 
-function measureNamed(word: string): Measure | undefined {
+export function measureNamed(word: string): Measure | undefined {
   return measures.find(({ spellings }) => spellings.includes(word.toLowerCase()));
 }
 

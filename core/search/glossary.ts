@@ -3,25 +3,25 @@ import { keysOf } from '../values/vocabulary';
 
 /** Other names of a crop, besides its two labels. */
 const cropNames: Partial<Record<Crop, string>> = {
+  wheat: 'कनक',
   rice: 'paddy, चावल',
   maize: 'corn, मकई, भुट्टा',
   sorghum: 'jowar',
   chickpea: 'chick pea, bengal gram',
   pigeon_pea: 'तुअर, तूर, red gram',
   moong: 'green gram',
+  mustard: 'राई',
   soybean: 'soya',
   groundnut: 'peanut, ground nut',
   cotton: 'नरमा',
-  sugarcane: 'sugar cane, गन्ने, ईख',
+  sugarcane: 'sugar cane, ईख',
   onion: 'कांदा',
   chilli: 'मिर्ची',
   brinjal: 'eggplant',
   okra: 'lady finger, ladies finger, bhendi',
   cauliflower: 'फूल गोभी',
   cabbage: 'पत्ता गोभी, बंद गोभी',
-  cucumber: 'खीरे',
   watermelon: 'water melon',
-  banana: 'केले',
 };
 
 /**
@@ -31,35 +31,54 @@ const cropNames: Partial<Record<Crop, string>> = {
  */
 const otherMeanings = [
   'seed, बीज',
+  'hybrid, संकर, हाइब्रिड > F1',
   'fertilizer, fertiliser, खाद, उर्वरक > manure, compost',
   'pesticide, दवा, दवाई, कीटनाशक > insecticide, fungicide, herbicide, weedicide',
+  'killer, नाशक > pesticide',
   'insecticide, कीटनाशी',
   'fungicide, फफूंदनाशक, फफूंदनाशी, कवकनाशी',
   'herbicide, weedicide, खरपतवारनाशक, खरपतवारनाशी',
-  'insect, कीट, कीड़ा, कीड़े > insecticide',
-  'fungus, फफूंद > fungicide, फफूंदनाशक',
+  'insect, कीट, कीड़ा > insecticide',
+  'fungus, फफूंद, फफूंदी > fungicide, फफूंदनाशक',
+  'disease, रोग, बीमारी > fungicide, bactericide, फफूंदनाशक',
   'weed, खरपतवार > herbicide, weedicide, खरपतवारनाशक',
+  'grass, घास > herbicide, weedicide, brush cutter',
   'termite, दीमक',
-  'caterpillar, इल्ली, सुंडी',
-  'rat, चूहा, चूहे',
+  'caterpillar, इल्ली, सुंडी > bollworm, armyworm',
+  'aphid, माहू, चेपा, मोयला',
+  'whitefly, white fly, सफ़ेद मक्खी',
+  'hopper, फुदका',
+  'borer, छेदक',
+  'stem, तना',
+  'rust, रतुआ, गेरुआ',
+  'wilt, उकठा',
+  'phalaris, मंडूसी',
+  'rat, चूहा',
   'machine, machinery, मशीन, यंत्र',
   'tool, औज़ार',
   'plough, plow, हल',
   'sickle, दरांती, हंसिया',
   'spade, फावड़ा',
   'hoe, कुदाल',
-  'spray, छिड़काव > sprayer',
+  'axe, कुल्हाड़ी',
+  'cutter, काटने, कटाई',
+  'chaff, कुट्टी, टोका',
+  'spray, छिड़काव, छिड़कने > sprayer',
+  'दवा टंकी, दवाई टंकी, dawai tanki, दवा मशीन, दवाई मशीन, dawai machine > sprayer',
+  'water, पानी',
   'irrigation, सिंचाई',
   'tarpaulin, तिरपाल',
-  'organic, जैविक',
+  'organic, जैविक > bio, manure, compost, vermicompost',
+  'cow dung, गोबर',
   'vermicompost, केंचुआ खाद',
   'sulphur, गंधक',
   'zinc, जस्ता',
   'soil, मिट्टी',
   'oil, तेल',
   'fodder, चारा',
-  'plant, पौधा, पौधे > sapling, seedling',
-  'vegetable, सब्ज़ी',
+  'plant, पौधा > sapling, seedling',
+  `vegetable, सब्ज़ी > tomato, onion, chilli, brinjal, okra, cauliflower, cabbage, cucumber, carrot,
+    pea, gourd, capsicum, pumpkin, radish, spinach`,
   'flower, फूल',
   'fruit, फल',
   'गोभी, gobi > cauliflower, cabbage, फूलगोभी, पत्तागोभी',
@@ -95,11 +114,18 @@ interface GlossaryEntry {
   crop?: Crop;
 }
 
-const list = (names = ''): string[] => names.split(',').filter(Boolean);
+/** Hindi bends a last ा before का or की, and in the plural: गन्ना, but गन्ने की खाद. */
+const withBentForm = (name: string): string[] => [...new Set([name, name.replace(/ा$/, 'े')])];
+
+const list = (names = ''): string[] =>
+  names
+    .split(',')
+    .filter(Boolean)
+    .flatMap((name) => withBentForm(name.trim()));
 
 export const glossary: GlossaryEntry[] = [
   ...keysOf(cropLabels).map((crop) => ({
-    names: [cropLabels[crop].en, cropLabels[crop].hi, ...list(cropNames[crop])],
+    names: [cropLabels[crop].en, cropLabels[crop].hi, cropNames[crop]].flatMap(list),
     narrower: [],
     crop,
   })),
@@ -108,10 +134,3 @@ export const glossary: GlossaryEntry[] = [
     return { names: list(names), narrower: list(narrower) };
   }),
 ];
-
-/** Words that join or ask, and name nothing. They are spelt as `wordsOf` folds them. */
-export const fillers = new Set(
-  `ka ke ki ko me mein se aur liye lie wala wale wali vala vale vali hai chahiye
-   का के की को में मे से और लिए लिये वाला वाले वाली है चाहिए चाहिये
-   an and for in of the to with buy price`.split(/\s+/),
-);

@@ -64,9 +64,18 @@ export const meaningsOf = oncePerWord((word): Meaning[] => {
 });
 
 const SHORT_NAME = 5;
+const LONG_SPELLING = 6;
+
+/** Roman letters often leave out the h of भ or छ, which a long word can spare: phool gobi. */
+function lacksOnlyBreath(word: Word, name: Word): boolean {
+  if (word.isDevanagari || word.text.length < LONG_SPELLING) return false;
+  const keys = ({ soundKeys }: Word): string[] => soundKeys.map((key) => key.replace(/H/g, ''));
+  return keys(word).some((key) => key.length >= SHORT_NAME && keys(name).includes(key));
+}
 
 /** A short English name must be spelt right, since "rise" is not rice. */
 export function isSpellingOf(name: Word, word: Word): boolean {
   const isStrict = !name.isDevanagari && !word.isDevanagari && name.text.length <= SHORT_NAME;
-  return isStrict ? name.base === word.base : soundsSame(name, word);
+  if (isStrict) return name.base === word.base;
+  return soundsSame(name, word) || (name.isDevanagari && lacksOnlyBreath(word, name));
 }

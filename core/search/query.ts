@@ -1,4 +1,4 @@
-import { fillers } from './glossary';
+import { fillers } from './fillers';
 import { meaningsOf, namesStarting, namesWith } from './meanings';
 import { isNumber, wordsOf } from './split';
 import { tag } from './terms';
@@ -7,14 +7,31 @@ import { oncePerWord, slipKeys, toWord, type Word } from './word';
 
 export interface QueryWord {
   word: Word;
-  /** This word run together with its neighbours: "phool gobhi" may be फूलगोभी, "d a p" DAP. */
-  compounds: Word[];
+  /** What it may be part of: "phool gobhi" may be फूलगोभी, "d a p" DAP, and "ka b" ka beej. */
+  longerWords: Word[];
   /** The last word may be half typed. */
   isOpen: boolean;
 }
 
 /** A query of more words than this was pasted, so its spaces are where they belong. */
 const LONGEST_TYPED = 12;
+
+/** Two words make one, even around a filler as in "pani ki motor". Three must be initials. */
+function asOneWord(run: string[]): Word[] {
+  if (run.length === 3 && run.every((text) => text.length <= 2)) return [toWord(run.join(''))];
+  const ends = [run[0]!, run.at(-1)!];
+  const isFiller = (text: string): boolean => fillers.has(text);
+  return !ends.some(isFiller) && run.slice(1, -1).every(isFiller) ? [toWord(ends.join(''))] : [];
+}
+
+const postposition = /^(?:k[aei]|liye|क[ाेी]|लिए)$/;
+const afterPostposition = 'liye beej bij khad dawa लिए बीज खाद दवा'.split(' ');
+
+/** A letter or two name nothing, but after "gehu ka" they most likely start one of a few words. */
+function likelyLastWord(typed: string[]): string | undefined {
+  if (!postposition.test(typed.at(-2) ?? '')) return undefined;
+  return afterPostposition.find((text) => text.startsWith(typed.at(-1)!));
+}
 
 /** The words of a query that a product must match. */
 export function parseQuery(query: string): QueryWord[] {
@@ -25,18 +42,17 @@ export function parseQuery(query: string): QueryWord[] {
       .filter(([start, end]) => start >= 0 && end > at && end <= typed.length)
       .map(([start, end]) => typed.slice(start, end))
       .filter((run) => !run.some(isNumber))
-      .filter((run) =>
-        run.length === 2
-          ? !run.some((text) => fillers.has(text))
-          : run.every((text) => text.length <= 2),
-      )
-      .map((run) => toWord(run.join('')));
+      .flatMap(asOneWord);
 
   const words = typed.map((text, at) => ({
     word: toWord(text),
-    compounds: typed.length <= LONGEST_TYPED ? compoundsAt(at) : [],
+    longerWords: typed.length <= LONGEST_TYPED ? compoundsAt(at) : [],
     isOpen: at === typed.length - 1 && !isNumber(text),
   }));
+  const likely = likelyLastWord(typed);
+  if (likely && fillers.has(likely)) words.pop();
+  else if (likely) words.at(-1)!.longerWords.push(toWord(likely));
+
   const telling = words.filter(({ word }) => !fillers.has(word.text));
   return telling.length > 0 ? telling : words;
 }
@@ -69,7 +85,7 @@ export interface Lookup {
 
 export function lookupForMatches(query: QueryWord[]): Lookup {
   const open = query.find(({ isOpen }) => isOpen)?.word;
-  const words = query.flatMap(({ word, compounds }) => [word, ...compounds]);
+  const words = query.flatMap(({ word, longerWords }) => [word, ...longerWords]);
   return {
     keys: [
       ...words.flatMap((word) => word.nearKeys),
@@ -84,7 +100,8 @@ export function lookupForGuesses(unmatched: Word[]): Lookup {
   const keys = unmatched.flatMap((word) => {
     const own = guessKeys(word);
     const names = new Set(namesWith(own).map((name) => name.word));
-    return [...own, ...[...names].flatMap(keysOfMeanings), ...halvesOf(word).flat()];
+    const halves = halvesOf(word).flat();
+    return [...own, ...halves, ...[...names, ...halves.map(toWord)].flatMap(keysOfMeanings)];
   });
   return { keys, textStart: null, soundStart: null };
 }

@@ -1,7 +1,8 @@
+import { areOtherIngredients } from './ingredients';
 import { guessCost, matchCost, soundsLikeStart, soundsSame } from './likeness';
 import { isSpellingOf, meaningsOf, namesStarting, namesWith } from './meanings';
 import { guessKeys, halvesOf, type QueryWord } from './query';
-import type { Word } from './word';
+import { isNear, toWord, type Word } from './word';
 
 /** One way in which a product can answer a typed word. */
 export interface Reading {
@@ -36,7 +37,7 @@ function closest(words: Word[], costOf: (word: Word) => number | null, spread: n
 }
 
 function bySound(typed: Word, shopWords: Word[]): Reading[] {
-  const near = shopWords.filter(({ nearKeys }) => nearKeys.some((k) => typed.nearKeys.includes(k)));
+  const near = shopWords.filter((word) => isNear(typed, word) && !areOtherIngredients(typed, word));
   const ownScript = near.filter((word) => word.isDevanagari === typed.isDevanagari);
   const otherScript = near.filter((word) => word.isDevanagari !== typed.isDevanagari);
   const across = closest(otherScript, (word) => matchCost(typed, word), MATCH_SPREAD);
@@ -67,9 +68,9 @@ function asWhole(typed: Word, shopWords: Word[]): Reading[] {
   return [...bySound(typed, shopWords), ...byMeaning(typed, shopWords)];
 }
 
-function asCompound(compound: Word, shopWords: Word[]): Reading[] {
-  const same = shopWords.filter((word) => soundsSame(compound, word));
-  return [...bySound(compound, same), ...byMeaning(compound, shopWords)];
+function asPartOf(longer: Word, shopWords: Word[]): Reading[] {
+  const same = shopWords.filter((word) => soundsSame(longer, word));
+  return [...bySound(longer, same), ...byMeaning(longer, shopWords)];
 }
 
 function asStart(typed: Word, shopWords: Word[]): Reading[] {
@@ -87,22 +88,38 @@ function asStart(typed: Word, shopWords: Word[]): Reading[] {
 }
 
 /** The readings that need no guess: by spelling, sound or meaning, whole or half typed. */
-export function readingsOf({ word, compounds, isOpen }: QueryWord, shopWords: Word[]): Reading[] {
+export function readingsOf({ word, longerWords, isOpen }: QueryWord, shopWords: Word[]): Reading[] {
   const whole = [
     ...asWhole(word, shopWords),
-    ...compounds.flatMap((compound) => asCompound(compound, shopWords)),
+    ...longerWords.flatMap((longer) => asPartOf(longer, shopWords)),
   ];
   // Whoever types "dhan" wants paddy, not the start of dhaniya.
-  const isFinished = !isOpen || (whole.length > 0 && meaningsOf(word).some(({ crop }) => crop));
-  if (isFinished) return whole;
+  const meanings = whole.length > 0 ? meaningsOf(word) : [];
+  if (!isOpen || meanings.some(({ crop }) => crop)) return whole;
   const starts = asStart(word, shopWords);
-  const isShopWord = whole.some(({ cost }) => cost === 0);
-  return [...whole, ...(isShopWord ? starts.filter(({ isStart }) => isStart) : starts)];
+  const isKnown = meanings.length > 0 || whole.some(({ cost }) => cost === 0);
+  return [...whole, ...(isKnown ? starts.filter(({ isStart }) => isStart) : starts)];
 }
 
 interface Guess {
   used: string;
   readings: Reading[];
+}
+
+function asTwoWords(typed: Word, shopWords: Word[]): Guess[] {
+  const waysToSay = (half: string): string[][] => [
+    ...(shopWords.some(({ text }) => text === half) ? [[half]] : []),
+    ...byMeaning(toWord(half), shopWords).map(({ terms }) => terms),
+  ];
+  return halvesOf(typed)
+    .map(([first, second]) => ({
+      used: `${first} ${second}`,
+      readings: waysToSay(first).flatMap((start) =>
+        waysToSay(second).map((end) => ({ terms: [...start, ...end], cost: 0 })),
+      ),
+    }))
+    .filter(({ readings }) => readings.length > 0)
+    .slice(0, 1);
 }
 
 /** What may have been meant by a word that matched nothing. */
@@ -111,7 +128,8 @@ export function guessesAt(typed: Word, shopWords: Word[]): Guess[] {
   const candidates = [...new Set([...shopWords, ...names])];
   const costIfSold = (word: Word): number | null => {
     const cost = guessCost(typed, word);
-    return cost !== null && asWhole(word, shopWords).length > 0 ? cost : null;
+    if (cost === null || areOtherIngredients(typed, word)) return null;
+    return asWhole(word, shopWords).length > 0 ? cost : null;
   };
   const likeliest = closest(candidates, costIfSold, GUESS_SPREAD);
   const guesses = likeliest
@@ -123,10 +141,5 @@ export function guessesAt(typed: Word, shopWords: Word[]): Guess[] {
       used: word.text,
       readings: asWhole(word, shopWords).map((it) => ({ ...it, cost: cost + it.cost })),
     }));
-  if (guesses.length > 0) return guesses;
-
-  return halvesOf(typed)
-    .filter((halves) => halves.every((half) => shopWords.some(({ text }) => text === half)))
-    .slice(0, 1)
-    .map((terms) => ({ used: terms.join(' '), readings: [{ terms, cost: 0 }] }));
+  return guesses.length > 0 ? guesses : asTwoWords(typed, shopWords);
 }

@@ -36,6 +36,11 @@ test.each([
   ['gypsum 5 किलो', 'Gypsum 5kg'],
   ['boron 500 gram', 'Boron 500 gm'],
   ['drippipe', 'Drip pipe'],
+  ['jipsam', 'Gypsum'],
+  ['kaltivetar', 'Cultivator'],
+  ['क्लोरोपायरीफास', 'Chlorpyrifos'],
+  ['टैक्टर', 'ट्रैक्टर'],
+  ['रोटाव्हेटर', 'रोटावेटर'],
 ])('%s finds %s, which no glossary lists', (query, name) => {
   expect(search([name, 'Tarpaulin'], query)).toEqual([name]);
 });
@@ -44,7 +49,13 @@ test.each([
   ['permethrin', 'Cypermethrin'],
   ['abamectin', 'Emamectin'],
   ['एबामेक्टिन', 'Emamectin'],
+  ['एबामेक्टिन', 'एमामेक्टिन'],
+  ['परमेथ्रिन', 'Prometryn'],
+  ['थीरम', 'जीरम'],
+  ['mesosulfuron', 'मेटसल्फ्यूरॉन'],
   ['thiacloprid', 'Imidacloprid'],
+  ['dawa', 'Knapsack sprayer'],
+  ['chana', 'Black gram'],
   ['glufosinate', 'Glyphosate'],
   ['ziram', 'Thiram'],
   ['parathion', 'मैलाथियान'],
@@ -58,6 +69,27 @@ test.each([
   ['SC', 'SK'],
 ])('%s does not find %s', (query, name) => {
   expect(search([name], query)).toEqual([]);
+});
+
+test.each([
+  ['makke ka beej', 'Maize seed'],
+  ['phool gobi', 'फूलगोभी'],
+  ['gehubeej', 'Wheat seed'],
+  ['dawai ki tanki', 'Knapsack sprayer'],
+  ['mujhe sabse sasta urea chahiye', 'Urea'],
+])('%s finds %s by its meaning', (query, name) => {
+  expect(search([name, 'Tarpaulin'], query)).toEqual([name]);
+});
+
+test.each([
+  ['gehu ka ', 'beej', 'Wheat seed'],
+  ['गेहूं की ', 'दवाई', 'Wheat herbicide'],
+  ['gehu ke ', 'liye khad', 'Wheat fertilizer'],
+])('the results stay while %s%s is typed out', (start, rest, name) => {
+  for (let length = 0; length <= rest.length; length++) {
+    const query = start + rest.slice(0, length);
+    expect(search([name, 'Tarpaulin'], query), query).toEqual([name]);
+  }
 });
 
 test('any product is found by its own name', () => {

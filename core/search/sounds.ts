@@ -34,6 +34,7 @@ const tidying: Rewrite[] = [
 function readDevanagari(word: string): string {
   const sounds = word
     .replace(/ज्ञ/g, 'ग्य')
+    .replace(/व्ह/g, 'व')
     .replace(/[क-ह](?![ा-्]|$)/g, '$&@')
     .replace(/[^@]/g, (letter) => devanagariSounds[letter] ?? '')
     .replace(/N(?=[pb])/g, 'm');

@@ -40,9 +40,10 @@ function fold(text: string): string {
     .replace(halfNasal, 'ं');
 }
 
-/** Rewrites 19-19-19, 19.19.19 and 19 19 19 as 19:19:19, and 1,000 as 1000. */
+/** Rewrites 19-19-19, 19.19.19 and 19 19 19 as 19:19:19, 24D as 2,4-D, and 1,000 as 1000. */
 function joinGrades(text: string): string {
   return text
+    .replace(/((?:^|[^\w.,:-])2)[. ]?4(?=[ -]?(?:d\b|डी(?![\u0900-\u0963])))/g, '$1:4')
     .replace(/\d+(?:,\d\d)*(?:,\d{3})+(?!\d)/g, (amount) => amount.replace(/,/g, ''))
     .replace(/\d+(?:\.\d+){2,}/g, (grade) => grade.replace(/\./g, ':'))
     .replace(/(\d)(?: ?[-:;/_*+\u2010-\u2015] ?|,|ः)(?=\d)/g, '$1:')

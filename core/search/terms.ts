@@ -2,8 +2,10 @@ import type { Category } from '../catalogue/categories';
 import type { Crop } from '../values/farming';
 import type { Bilingual } from '../values/language';
 import type { ProductFilters } from './api';
+import { meaningsOf } from './meanings';
 import { isNumber, partsOfGrade, wordsOf } from './split';
 import { withShortUnits } from './units';
+import { toWord } from './word';
 
 interface Searchable {
   category: Category;
@@ -12,6 +14,7 @@ interface Searchable {
   packSize: string;
   suitableCrops: Crop[];
   activeIngredient?: Bilingual | null;
+  specs?: { key: Bilingual; value: Bilingual }[];
 }
 
 /** A term that stands for a filter's value. No typed word can equal one. */
@@ -27,11 +30,31 @@ export function tagsWanted({ brand, crop }: ProductFilters): string[] {
   return [...(brand ? [tag('brand', brand)] : []), ...(crop ? [tag('crop', crop)] : [])];
 }
 
+const pestHeading =
+  /^(?:controls?$|targets?\b|effective against|(?:pest|insect|disease|weed)s?(?: controlled)?$|किस पर असर|लक्षित|(?:कीट|रोग|खरपतवार)$)/i;
+
+/** No other row is read, since it may name what a pesticide harms or must not be mixed with. */
+function pestWords({ category, specs = [] }: Searchable): string[] {
+  if (category !== 'pesticides') return [];
+  return (
+    specs
+      .filter(({ key }) => pestHeading.test(key.en) || pestHeading.test(key.hi ?? ''))
+      .flatMap(({ value }) => wordsOf([value.en, value.hi].join(' | ')))
+      // What kills wild mustard must not answer "sarson ki dawai".
+      .filter((text) => !meaningsOf(toWord(text)).some(({ crop }) => crop))
+  );
+}
+
 /** All that a product can be found by: its words in both languages, and its tags. */
 export function termsOf(product: Searchable): string[] {
   const { category, name, brand, packSize, suitableCrops, activeIngredient } = product;
-  const texts = [name.en, name.hi, activeIngredient?.en, activeIngredient?.hi, brand, packSize];
-  const words = wordsOf(texts.join(' | '));
+  const texts = [name.en, name.hi, activeIngredient?.en, activeIngredient?.hi, brand];
+  const words = [
+    ...wordsOf(texts.join(' | ')),
+    // A pack's unit is kept in its short form alone, or "peas" would find every "1 piece".
+    ...withShortUnits(wordsOf(packSize)),
+    ...pestWords(product),
+  ];
   return [
     ...new Set([
       ...words.flatMap((word) => (isNumber(word) ? partsOfGrade(word) : word)),

@@ -63,6 +63,10 @@ export function toWord(text: string): Word {
   return word;
 }
 
+export function isNear(one: Word, other: Word): boolean {
+  return one.nearKeys.some((key) => other.nearKeys.includes(key));
+}
+
 /** Remembers what a function gave for a word, for as long as the word itself is remembered. */
 export function oncePerWord<Result>(work: (word: Word) => Result): (word: Word) => Result {
   const results = new WeakMap<Word, Result>();

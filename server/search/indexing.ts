@@ -69,9 +69,9 @@ export async function indexProducts(tx: Tx, productIds: string[]): Promise<SQL> 
     group by stored, category`);
   for (const { term, category, uses } of before.rows) count(term, category, -uses);
 
-  const { id, category, name, brand, packSize, suitableCrops, activeIngredient } = products;
+  const { id, category, name, brand, packSize, suitableCrops, activeIngredient, specs } = products;
   const onSale = await tx
-    .select({ id, category, name, brand, packSize, suitableCrops, activeIngredient })
+    .select({ id, category, name, brand, packSize, suitableCrops, activeIngredient, specs })
     .from(products)
     .where(sql`${products.active} and ${id} = any(${ids})`);
   const indexed = onSale.map((product) => {

@@ -23,13 +23,26 @@ const shelf = {
   npk: { category: 'fertilizers', name: { en: 'NPK 19:19:19' } },
   otherNpk: { category: 'fertilizers', name: { en: 'NPK 12:32:16' }, packSize: '19 kg' },
   nutrients: { category: 'fertilizers', name: { en: 'Hydroponic A & B' } },
-  weedkiller: { category: 'pesticides', name: { en: '2,4-D 58% SL' }, suitableCrops: ['wheat'] },
+  weedkiller: {
+    category: 'pesticides',
+    name: { en: '2,4-D 58% SL' },
+    suitableCrops: ['wheat'],
+    specs: [
+      { key: { en: 'Controls' }, value: { en: 'Bathua and wild mustard' } },
+      { key: { en: 'Do not mix with' }, value: { en: 'Clodinafop' } },
+    ],
+  },
   rakshak: {
     category: 'pesticides',
     name: { en: 'Rakshak' },
     activeIngredient: { en: 'Carbendazim 50% WP' },
   },
-  tractor: { category: 'machinery', name: { en: 'Mini tractor' }, brand: 'Balwan' },
+  tractor: {
+    category: 'machinery',
+    name: { en: 'Mini tractor' },
+    packSize: '1 पीस',
+    brand: 'Balwan',
+  },
   tiller: { category: 'machinery', name: { en: 'Power tiller' }, brand: 'BALWAN' },
   filler: { category: 'machinery', name: { en: 'Bag filler' }, pricePaise: 100 },
 };
@@ -59,7 +72,7 @@ test.each([
   ['karela|bittergourd', 'gourd'],
   ['dhan|rice|चावल', 'paddy'],
   ['कीटनाशक|kit nashak|dawai|pesticides', 'rakshak weedkiller'],
-  ['gehu ki dawai|2,4-D|2 4 d|२,४-डी', 'weedkiller'],
+  ['gehu ki dawai|बथुआ की दवा|2,4-D|2 4 d|24d|२,४-डी', 'weedkiller'],
   ['यूरिया|uria|gehu ke liye khad', 'urea'],
   ['ट्रैक्टर|बलवान mini', 'tractor'],
   ['19:19:19|19-19-19|npk 19 19 19|१९:१९:१९|191919', 'npk'],
@@ -79,6 +92,16 @@ test.each(['asdfgh', 'कखगघ', '%%', '__', "':*|!", 'hd 2968', 'hd 296', '
     expect(await server.guest.get(url(query))).toEqual({ items: [], nextCursor: null });
   },
 );
+
+test('a pesticide is not found by the crop that its weed is named for, or by a warning', async () => {
+  expect(await found('sarson ki dawai')).toEqual([]);
+  expect(await found('clodinafop')).toEqual([]);
+});
+
+test('peas are not pieces', async () => {
+  expect(await found('peas')).toEqual([]);
+  expect(await found('1 piece')).toEqual(['tractor']);
+});
 
 test('the reply says which word was corrected', async () => {
   const { items, corrections } = await server.guest.get(url('Tomoto seeds'));
