@@ -42,7 +42,13 @@ export async function launchWith<Result>(useHook: () => Result, overrides?: Part
 }
 
 export function signIn(store: AppStore, name: string) {
-  const user = { id: `id of ${name}`, name, role: 'buyer', language: 'en' } as User;
+  const user = {
+    id: `id of ${name}`,
+    name,
+    role: 'buyer',
+    language: 'en',
+    notificationsOn: true,
+  } as User;
   return act(async () => void store.dispatch(signedIn({ token: `token of ${name}`, user })));
 }
 
