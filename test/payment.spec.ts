@@ -53,13 +53,35 @@ test('a paid order that is cancelled shows its refund and reference', async ({
 
   await button(page, 'Cancel order').click();
   await app.checkScreen('order-cancel');
+  await app.loseNextReply('/orders/*/cancel');
   await button(page, 'Yes, cancel it').click();
 
-  await expect(shown(page, 'Refunded')).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(shown(page, 'Refunded')).toBeVisible({ timeout: 30_000 });
   const [{ reference }] = (await readOrder()).refunds;
-  await expect(shown(page, 'Refund of ₹499')).toBeVisible();
+  await expect(shown(page, 'Refund of ₹499')).toBeInViewport();
   await expect(shown(page, `Reference: ${reference}`)).toBeVisible();
   await app.checkScreen('order-refunded');
+});
+
+test('a failed order opens on where the money is, also when it arrives late', async ({
+  app,
+  page,
+  server,
+}) => {
+  const { reference, readOrder } = await openSheet(app, server);
+  await button(page, 'Make it fail').click();
+  await expect(toast(page, 'Payment failed')).toBeVisible();
+  await app.open(`/orders/${(await readOrder()).id}`);
+  await expect(shown(page, /all of it will come back/)).toBeInViewport();
+  await app.checkScreen('order-payment-failed');
+
+  await server.payments.capture(reference);
+  await server.payments.sendWebhook(reference);
+  await app.setLanguage('hi');
+  await app.open(`/orders/${(await readOrder()).id}`);
+  await expect(shown(page, '₹499 का रिफ़ंड')).toBeInViewport();
+  await app.checkScreen('order-late-payment-hi');
 });
 
 test('after a restart mid-payment the app checks, and finds the order paid', async ({

@@ -80,6 +80,10 @@ export async function phoneOn(page: Page, server: JourneyServer) {
       await page.evaluate(() => navigator.connection?.dispatchEvent(new Event('change')));
     },
 
+    /** The next call to this path reaches the server, but its reply never comes back. */
+    loseNextReply: (path: string) =>
+      page.route(path, (route) => route.fetch().then(() => route.abort()), { times: 1 }),
+
     checkScreen: (name: string) => checkScreen(page, name),
   };
 

@@ -6,6 +6,7 @@ import { ConfirmDialog } from '@/components/ui/Dialog';
 import { useToast } from '@/components/ui/Toast';
 import { useLocale } from '@/hooks/useLocale';
 import { useCancelOrderMutation } from '@/store/endpoints/orders';
+import { unlessAlready } from './unlessAlready';
 
 /** The dialog outlives the button, to say why an order that shipped meanwhile was not cancelled. */
 export function CancelOrder({ order }: { order: Order }): ReactNode {
@@ -15,7 +16,9 @@ export function CancelOrder({ order }: { order: Order }): ReactNode {
   const [isAsking, setIsAsking] = useState(false);
 
   const cancel = async (): Promise<void> => {
-    await cancelOrder({ params: { id: order.id } }).unwrap();
+    await cancelOrder({ params: { id: order.id } })
+      .unwrap()
+      .catch(unlessAlready('cancelled'));
     toast(t('orders.cancel.done'));
   };
 

@@ -6,6 +6,7 @@ import { InvoiceLinks } from '@/components/invoices/InvoiceLinks';
 import { ReviewLink } from '@/components/reviews/ReviewLink';
 import { ProblemReports } from '@/components/tickets/ProblemReports';
 import { Card } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { useLocale } from '@/hooks/useLocale';
@@ -23,8 +24,10 @@ import { useLiveOrder } from './useOrders';
 export function OrderScreen({ id }: { id: string }): ReactNode {
   const { t } = useLocale();
   const query = useLiveOrder(id);
+  // Cancelling starts the page afresh: at the top, where the refund is, and with no question open.
+  const phase = query.currentData?.status === 'cancelled' ? 'cancelled' : 'standing';
   return (
-    <Screen title={t('orders.detailTitle')} query={query}>
+    <Screen key={phase} title={t('orders.detailTitle')} query={query}>
       <QueryState query={query}>{(order) => <Details order={order} />}</QueryState>
     </Screen>
   );
@@ -32,6 +35,7 @@ export function OrderScreen({ id }: { id: string }): ReactNode {
 
 function Details({ order }: { order: Order }): ReactNode {
   const { t } = useLocale();
+  const isMoneyTheNews = order.refunds.length > 0 || order.status === 'payment_failed';
   return (
     <>
       <Card>
@@ -39,6 +43,10 @@ function Details({ order }: { order: Order }): ReactNode {
         <ArrivalLine order={order} />
       </Card>
       <Handover order={order} />
+      {isMoneyTheNews && <OrderPayment order={order} />}
+      {isMoneyTheNews && order.refunds.length === 0 && (
+        <Notice tone="blue" text={t('payments.failureHint')} />
+      )}
       <OrderSection title={t('orders.progress')}>
         <OrderTimeline events={order.events} />
       </OrderSection>
@@ -54,7 +62,7 @@ function Details({ order }: { order: Order }): ReactNode {
         />
       </OrderSection>
       <OrderSection title={t('orders.payment')}>
-        <OrderPayment order={order} />
+        {!isMoneyTheNews && <OrderPayment order={order} />}
         <OrderSummary totals={order} />
         <InvoiceLinks order={order} />
       </OrderSection>
