@@ -113,6 +113,8 @@ test('with the operator down, a recharge waits and staff can see it through', as
   await startPaying500(page);
   await button(page, 'Pay').click();
   await expect(shown(page, 'On its way')).toBeVisible();
+  await app.open('/uic');
+  await expect(shown(page, /^We have your ₹500/)).toBeInViewport();
   await app.checkScreen('uic-operator-down');
 
   await server.passTime(HOUR);
@@ -162,8 +164,7 @@ test('after a restart mid-payment, the page checks and offers no second payment'
 
 test('a recharge whose reply was lost does not block the next', async ({ app, page, server }) => {
   const buyer = await openWithCard(app, server);
-  const loseReply = (route) => route.fetch().then(() => route.abort());
-  await page.route('/uic/recharge', loseReply, { times: 1 });
+  await app.loseNextReply('/uic/recharge');
   await startPaying500(page);
   await button(page, 'I did not pay').click();
 

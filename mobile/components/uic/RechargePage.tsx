@@ -32,7 +32,7 @@ export function RechargePage({ card, refetchCard }: Props): ReactNode {
   const { t } = useLocale();
   const shop = useShop();
   const canPay = useCanPayOnline();
-  const { history, made, unpaid, buy } = useRecharging();
+  const { history, made, unpaid, uncredited, buy } = useRecharging();
   const [method, setMethod] = useState<OnlineMethod>('upi');
   const [isChanging, setIsChanging] = useState(false);
   const form = useZodForm(NewRecharge, {});
@@ -61,7 +61,8 @@ export function RechargePage({ card, refetchCard }: Props): ReactNode {
       <SectionHeader title={t('uic.history')} />
     </>
   );
-  const news = made && !isSubmitting && <RechargeNews recharge={made} />;
+  const followed = made ?? uncredited;
+  const news = followed && !isSubmitting && <RechargeNews recharge={followed} />;
   const footer = canRecharge && (
     <ActionBar above={error ? <ProblemNotice error={error} /> : news}>
       <Button

@@ -1,6 +1,5 @@
 import type { Recharge } from '@halbeej/core/uic/api';
 import { maskedUic } from '@halbeej/core/uic/masked';
-import { stageOf } from '@halbeej/core/uic/status';
 import { formatRupees } from '@halbeej/core/values/money';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -9,7 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useDates } from '@/hooks/useDates';
-import { RechargeNews, RechargePill } from './RechargeStage';
+import { RechargePill } from './RechargeStage';
 
 export function RechargeRow({ recharge }: { recharge: Recharge }): ReactNode {
   const dates = useDates();
@@ -26,7 +25,6 @@ export function RechargeRow({ recharge }: { recharge: Recharge }): ReactNode {
           {last4 ? <Text color="muted">{maskedUic(last4)}</Text> : null}
         </Row>
       </View>
-      {stageOf(recharge) === 'crediting' && <RechargeNews recharge={recharge} />}
       {refund && <RefundCard refund={{ ...refund, reason: 'recharge_failed' }} />}
     </Card>
   );

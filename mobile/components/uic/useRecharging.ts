@@ -25,6 +25,8 @@ interface Recharging {
   made: Recharge | undefined;
   /** One whose payment has no verdict yet. The server lists it, so it shows after a restart too. */
   unpaid: Recharge | undefined;
+  /** One that is paid for and not yet on the card, which an unchanged balance would belie. */
+  uncredited: Recharge | undefined;
   buy(body: NewRecharge, method: OnlineMethod): Promise<void>;
 }
 
@@ -69,5 +71,6 @@ export function useRecharging(): Recharging {
   const listed = history.currentData?.pages[0]?.items ?? [];
   const made = listed.find((each) => each.id === started?.id && !isPaying(each)) ?? started;
   const unpaid = [made, ...listed.filter(({ id }) => id !== made?.id)].find(isPaying);
-  return { history, made, unpaid, buy };
+  const uncredited = listed.find((each) => stageOf(each) === 'crediting');
+  return { history, made, unpaid, uncredited, buy };
 }
