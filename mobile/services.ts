@@ -21,7 +21,7 @@ export interface NotifierMessage {
 export interface Notifier {
   /** Called on each return to the app, so it must prompt at most once a run, and then only report. */
   requestPermission(): Promise<'granted' | 'denied'>;
-  /** The token by which the server's push sender reaches this phone. */
+  /** The token by which the server's push sender reaches this phone. Give each person a new one. */
   registerDevice(): Promise<string>;
   /** Gives the function that stops listening. */
   onMessage(handler: (message: NotifierMessage) => void): () => void;

@@ -4,6 +4,7 @@ import { newPerson } from './support/people';
 import type { Phone } from './support/phone';
 import { newProduct } from './support/products';
 import { button, shown } from './support/shopping';
+import { signInBySms } from './support/signInSteps';
 
 test.use({ shop: 'empty' });
 
@@ -115,4 +116,32 @@ test('a phone that signed out with no signal stops its pushes when the link retu
   await app.open();
   await app.setOffline(false);
   await phonesOf(server).toHaveLength(0);
+});
+
+test('a push held for one person does not reach the next on that phone', async ({
+  app,
+  page,
+  server,
+}) => {
+  const { order, sendOut } = await awaitingParcel(app, server);
+  await page.route('/dev/push', (route) => route.abort());
+  await app.open('/account');
+  await phonesOf(server).toHaveLength(1);
+  const held = server.push.faults.hangNext('send');
+  await sendOut();
+  await held.reached.then(held.release);
+
+  await button(page, 'Sign out').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await phonesOf(server).toHaveLength(0);
+  const next = await newPerson(server);
+  await button(page, 'Sign in').click();
+  await signInBySms(page, server, next.phone);
+  await phonesOf(server).toHaveLength(1);
+  const poll = page.waitForResponse('/dev/push');
+  await page.unroute('/dev/push');
+  expect(await (await poll).text()).not.toContain(order.number);
+
+  const { number } = await placeOrder(next, [await newProduct(server)]);
+  await expect(page.getByRole('status').getByText(`Order ${number} is placed`)).toBeVisible();
 });

@@ -9,6 +9,7 @@ import type { OnOpen, Push, Tray } from './tray';
 
 const POLL_EVERY = 3 * SECOND;
 
+const newToken = (): string => `dev_${Math.random().toString(36).slice(2)}`;
 const carryOn = (): undefined => undefined;
 
 // Loading expo-notifications throws in Expo Go on Android, and Metro treats that as fatal.
@@ -20,7 +21,7 @@ function chooseTray(onOpen: OnOpen): Tray & { banner?: ReactNode } {
 
 /** Push with no vendor: it polls the server's stand-in, and raises what it finds on this device. */
 export function createNotifierStandIn(apiUrl: string): { notifier: Notifier; banner: ReactNode } {
-  const token = `dev_${Math.random().toString(36).slice(2)}`;
+  let token = newToken();
   let isRegistered = false;
   let listener: ((message: NotifierMessage) => void) | undefined;
   const tray = chooseTray((about) => listener?.({ about, opened: true }));
@@ -51,6 +52,9 @@ export function createNotifierStandIn(apiUrl: string): { notifier: Notifier; ban
       const timer = setInterval(() => isRegistered && poll().catch(carryOn), POLL_EVERY);
       return () => {
         listener = undefined;
+        // What is still held for one person must not reach the next on this phone.
+        token = newToken();
+        isRegistered = false;
         clearInterval(timer);
         tray.clear().catch(carryOn);
       };
