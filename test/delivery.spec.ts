@@ -52,7 +52,7 @@ test('acceptance check 7: the buyer sees the code, and a wrong one leaves the st
   await van.page.getByRole('textbox').fill(deliveryOtp);
   await van.page.getByRole('button', { name: 'Mark delivered' }).click();
   await expect(van.page.getByText('Nothing to deliver')).toBeVisible();
-  await expect(van.page.getByText('₹1,240')).toHaveCount(2);
+  await expect(van.page.getByText('₹1,240')).toHaveCount(3);
   await van.checkScreen('courier-done');
   await expect(page.getByText(/^Delivered on/)).toBeVisible({ timeout: 30_000 });
 });

@@ -20,10 +20,22 @@ const Parcel = Order.pick({ id: true, number: true, status: true, addressSnapsho
   /** Zero when the order was paid online. */
   collectPaise: z.number(),
   codeTriesLeft: z.number(),
+  /** Why it came back from the door, until it sets out again. */
+  failedBecause: z.enum(failedDeliveryReasons).nullable(),
 });
 export type Parcel = z.output<typeof Parcel>;
 
+const EndedParcel = Parcel.pick({
+  id: true,
+  number: true,
+  status: true,
+  collectPaise: true,
+}).extend({ name: z.string() });
+export type EndedParcel = z.output<typeof EndedParcel>;
+
 const Round = pageOf(Parcel).extend({
+  /** Delivered today, or cancelled on the road since yesterday. The latest comes first. */
+  ended: z.array(EndedParcel),
   collectedTodayPaise: z.number(),
   /** Collected on any day, and not yet handed in. */
   cashInHandPaise: z.number(),
@@ -44,7 +56,7 @@ export const deliveryRoutes = {
     method: 'GET',
     path: '/courier/parcels',
     access: 'courier',
-    summary: 'All the parcels that I have to deliver, and my cash',
+    summary: 'All the parcels that I have to deliver, those just ended, and my cash',
     reply: Round,
   }),
   setOut: route({

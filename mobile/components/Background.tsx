@@ -3,6 +3,7 @@ import { useAskForName } from '@/components/auth/useAskForName';
 import { useCartUpkeep } from '@/components/cart/useCartUpkeep';
 import { useLostOrderWatch } from '@/components/checkout/useLostOrderWatch';
 import { useKeepHelp } from '@/components/help/useKeepHelp';
+import { useRoundFirst } from '@/components/courier/useRoundFirst';
 import { usePush } from '@/components/notifications/usePush';
 import { useOpenPaymentWatch } from '@/components/payments/useOrderPayment';
 import { useAccountSync } from '@/hooks/useAccountSync';
@@ -18,5 +19,6 @@ export function Background(): ReactNode {
   useLostOrderWatch();
   useOpenPaymentWatch();
   usePush();
+  useRoundFirst();
   return null;
 }

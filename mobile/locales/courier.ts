@@ -15,6 +15,19 @@ export const courier = strings({
     paidHint: 'Take no cash.',
     start: 'Start delivery',
     started: 'The buyer is being sent their code.',
+    startAll: {
+      button: 'Set out with {{number}} parcels',
+      hint: 'Each buyer is told that you are coming, and is sent their code.',
+      confirm: 'Yes, set out',
+    },
+    deliveredToday: 'Delivered today',
+    bringBack: 'Order {{number}} for {{name}} is cancelled. Bring it back to the shop.',
+    gone: {
+      cancelled: 'Order {{number}} is cancelled.',
+      reassigned: 'This parcel is no longer on your round.',
+      keep: 'Do not hand it over or take cash. Bring it back to the shop.',
+      seen: 'OK',
+    },
     enterCode: 'Enter code',
     code: {
       title: 'Deliver {{number}}',
@@ -33,6 +46,7 @@ export const courier = strings({
       button: 'Could not deliver',
       title: 'What went wrong?',
       done: 'Recorded. The buyer has been told.',
+      last: 'Last try: {{reason}}',
     },
   },
   hi: {
@@ -49,6 +63,19 @@ export const courier = strings({
     paidHint: 'कैश न लें।',
     start: 'डिलीवरी शुरू करें',
     started: 'ग्राहक को उनका कोड भेजा जा रहा है।',
+    startAll: {
+      button: '{{number}} पार्सल लेकर निकलें',
+      hint: 'हर ग्राहक को आपके आने की खबर और उनका कोड भेजा जाएगा।',
+      confirm: 'हाँ, निकलें',
+    },
+    deliveredToday: 'आज पहुँचाए',
+    bringBack: '{{name}} का ऑर्डर {{number}} रद्द हो गया है। पार्सल दुकान पर लौटा दें।',
+    gone: {
+      cancelled: 'ऑर्डर {{number}} रद्द हो गया है।',
+      reassigned: 'यह पार्सल अब आपको नहीं पहुँचाना है।',
+      keep: 'न सामान दें, न कैश लें। पार्सल दुकान पर लौटा दें।',
+      seen: 'ठीक है',
+    },
     enterCode: 'कोड डालें',
     code: {
       title: '{{number}} की डिलीवरी',
@@ -67,6 +94,7 @@ export const courier = strings({
       button: 'डिलीवरी नहीं हो सकी',
       title: 'क्या दिक्कत आई?',
       done: 'दर्ज हो गया। ग्राहक को बता दिया है।',
+      last: 'पिछली बार: {{reason}}',
     },
   },
 });

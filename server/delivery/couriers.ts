@@ -1,17 +1,21 @@
-import type { Courier, Round } from '@halbeej/core/delivery/api';
+import type { Courier, EndedParcel, Round } from '@halbeej/core/delivery/api';
 import { cashToCollect } from '@halbeej/core/delivery/cash';
-import { onTheRoad, openStatuses } from '@halbeej/core/orders/status';
-import { istDate, istDayStart } from '@halbeej/core/values/time';
-import { and, eq, gte, inArray, isNull, type SQL, sql } from 'drizzle-orm';
+import { failedDeliveryReasons } from '@halbeej/core/orders/reasons';
+import { onTheRoad, openStatuses, type OrderStatus } from '@halbeej/core/orders/status';
+import { DAY, istDate, istDayStart } from '@halbeej/core/values/time';
+import { and, desc, eq, exists, gte, inArray, isNull, or, type SQL, sql } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import type { Author } from '../history/record';
 import { type OrderChange, requireStatus } from '../orders/move';
 import { wholeOrder } from '../orders/read';
-import { orders } from '../orders/tables';
+import { orderEvents, orders } from '../orders/tables';
 import type { Db, Tx } from '../platform/database';
 import { found, Refusal } from '../platform/refusal';
 import { codeTriesLeft } from './code';
 import { cashCollections } from './tables';
+
+// Spares each poll a look at the events of every parcel that a courier ever carried.
+const LONGEST_DELIVERY = 90 * DAY;
 
 const isCourier = eq(users.role, 'courier');
 const isInHand = isNull(cashCollections.handedInAt);
@@ -71,11 +75,46 @@ export async function receiveCash(
   if (totalPaise !== amountPaise) throw new Refusal('cash_changed');
 }
 
+async function endedParcels(db: Db, courierId: string, dayStart: Date): Promise<EndedParcel[]> {
+  const wasShipped = exists(
+    db
+      .select({ id: orderEvents.id })
+      .from(orderEvents)
+      .where(and(eq(orderEvents.orderId, orders.id), eq(orderEvents.status, 'shipped'))),
+  );
+  const endedSince = (status: OrderStatus, since: Date): SQL | undefined =>
+    and(eq(orders.status, status), gte(orderEvents.at, since));
+  const rows = await db
+    .select({ order: orders })
+    .from(orders)
+    .innerJoin(
+      orderEvents,
+      and(eq(orderEvents.orderId, orders.id), eq(orderEvents.status, orders.status)),
+    )
+    .where(
+      and(
+        eq(orders.courierId, courierId),
+        gte(orders.createdAt, new Date(+dayStart - LONGEST_DELIVERY)),
+        or(
+          endedSince('delivered', dayStart),
+          and(endedSince('cancelled', new Date(+dayStart - DAY)), wasShipped),
+        ),
+      ),
+    )
+    .orderBy(desc(orderEvents.position));
+  return rows.map(({ order }) => ({
+    ...order,
+    name: order.addressSnapshot.name,
+    collectPaise: cashToCollect(order),
+  }));
+}
+
 export async function readRound(db: Db, courierId: string, now: Date): Promise<Round> {
-  const today = gte(cashCollections.collectedAt, istDayStart(istDate(now)));
+  const dayStart = istDayStart(istDate(now));
+  const today = gte(cashCollections.collectedAt, dayStart);
   const [parcels, cash] = await Promise.all([
     db
-      .select({ order: orders, items: wholeOrder.items })
+      .select({ order: orders, items: wholeOrder.items, events: wholeOrder.events })
       .from(orders)
       .where(and(eq(orders.courierId, courierId), inArray(orders.status, onTheRoad)))
       .orderBy(orders.id),
@@ -86,12 +125,15 @@ export async function readRound(db: Db, courierId: string, now: Date): Promise<R
   ]);
   return {
     ...found(cash),
-    items: parcels.map(({ order, items }) => ({
+    items: parcels.map(({ order, items, events }) => ({
       ...order,
       items,
       collectPaise: cashToCollect(order),
       codeTriesLeft: codeTriesLeft(order),
+      failedBecause: failedDeliveryReasons.find((why) => why === events.at(-1)?.reason) ?? null,
     })),
+    // Read second, so that a parcel which ends meanwhile is not missing from both lists.
+    ended: await endedParcels(db, courierId, dayStart),
     nextCursor: null,
   };
 }

@@ -138,6 +138,34 @@ describe('a courier', () => {
       `We could not deliver order ${order.number}`,
     );
     expect((await enter(order, order.deliveryOtp)).code).toBe('order_moved');
+
+    const parcels = async () => (await courier.get('/courier/parcels')).items;
+    expect(await parcels()).toMatchObject([{ failedBecause: 'nobody_home' }]);
+    await courier.post(`/courier/parcels/${order.id}/start`);
+    expect(await parcels()).toMatchObject([{ failedBecause: null }]);
+  });
+
+  it("sees today's deliveries, and until tomorrow night what was cancelled in the van", async () => {
+    server.clock.stopAt('2027-03-08T06:00:00Z');
+    const [delivered, cancelled] = [await onTheRoad(), await onTheRoad()];
+    const neverShipped = await placeOrder(buyer, [seed]);
+    await staff.post('/staff/orders/courier', { ids: [neverShipped.id], courierId: courier.id });
+    await enter(delivered, delivered.deliveryOtp);
+    for (const { id } of [cancelled, neverShipped]) {
+      await staff.post(`/staff/orders/${id}/status`, { status: 'cancelled', reason: 'duplicate' });
+    }
+
+    const ended = async (who = courier) => (await who.get('/courier/parcels')).ended;
+    const { id, number, addressSnapshot } = delivered;
+    expect(await ended()).toEqual([
+      expect.objectContaining({ id: cancelled.id, status: 'cancelled' }),
+      { id, number, name: addressSnapshot.name, status: 'delivered', collectPaise: 19_900 },
+    ]);
+    expect(await ended(await newPerson(server, 'courier'))).toEqual([]);
+    server.clock.advance(DAY);
+    expect(await ended()).toMatchObject([{ id: cancelled.id }]);
+    server.clock.advance(DAY);
+    expect(await ended()).toEqual([]);
   });
 
   it('holds the cash of cash orders until staff have counted all of it in', async () => {

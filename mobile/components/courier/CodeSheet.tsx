@@ -19,7 +19,7 @@ import { CashDue } from './CashDue';
 import { NewCodeButton } from './NewCodeButton';
 
 interface Props {
-  parcel: Parcel;
+  parcel: Omit<Parcel, 'failedBecause'>;
   onClose: () => void;
 }
 

@@ -3,7 +3,7 @@ import { byVillage, type Village } from '@halbeej/core/delivery/villages';
 import { formatRupees } from '@halbeej/core/values/money';
 import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryState } from '@/components/ui/QueryState';
@@ -17,8 +17,10 @@ import { useFreshOnFocus } from '@/hooks/useFreshOnFocus';
 import { useLocale } from '@/hooks/useLocale';
 import { useRoundQuery } from '@/store/endpoints/courier';
 import { CodeSheet } from './CodeSheet';
+import { DeliveredToday, ParcelGoneDialog, ToBringBack } from './EndedParcels';
 import { FailedDeliverySheet } from './FailedDeliverySheet';
 import { ParcelCard } from './ParcelCard';
+import { StartAllBar } from './SettingOut';
 import { usePolling } from './usePolling';
 
 export function CourierScreen(): ReactNode {
@@ -27,11 +29,16 @@ export function CourierScreen(): ReactNode {
   const refreshControl = usePullToRefresh(query);
   const [deliveringId, setDeliveringId] = useState<string>();
   const [failedId, setFailedId] = useState<string>();
-  const parcels = query.currentData?.items ?? [];
+  const round = query.currentData;
+  const parcels = round?.items ?? [];
+  const ended = round?.ended ?? [];
   const delivering = parcels.find((parcel) => parcel.id === deliveringId);
+  const stopDelivering = (): void => setDeliveringId(undefined);
+  const untried = parcels.filter((parcel) => parcel.status === 'shipped' && !parcel.failedBecause);
+  const footer = untried.length > 1 && <StartAllBar ids={untried.map(({ id }) => id)} />;
 
   return (
-    <Screen title={t('courier.title')} body="fixed" query={query}>
+    <Screen title={t('courier.title')} body="fixed" query={query} footer={footer}>
       <FlashList
         data={byVillage(parcels).flatMap((village) => [village, ...village.parcels])}
         keyExtractor={(row) => row.id}
@@ -47,7 +54,15 @@ export function CourierScreen(): ReactNode {
             />
           )
         }
-        ListHeaderComponent={query.currentData && <Totals round={query.currentData} />}
+        ListHeaderComponent={
+          round && (
+            <View style={styles.header}>
+              <Totals round={round} />
+              <ToBringBack ended={ended} />
+            </View>
+          )
+        }
+        ListFooterComponent={<DeliveredToday ended={ended} />}
         ListEmptyComponent={
           <QueryState query={query}>
             {() => (
@@ -62,7 +77,13 @@ export function CourierScreen(): ReactNode {
         refreshControl={refreshControl}
         contentContainerStyle={styles.content}
       />
-      {delivering && <CodeSheet parcel={delivering} onClose={() => setDeliveringId(undefined)} />}
+      {delivering && <CodeSheet parcel={delivering} onClose={stopDelivering} />}
+      {deliveringId && !delivering && (
+        <ParcelGoneDialog
+          parcel={ended.find(({ id }) => id === deliveringId)}
+          onClose={stopDelivering}
+        />
+      )}
       {failedId && (
         <FailedDeliverySheet orderId={failedId} onClose={() => setFailedId(undefined)} />
       )}
@@ -104,6 +125,7 @@ function VillageHeading({ village }: { village: Village<Parcel> }): ReactNode {
 
 const styles = StyleSheet.create({
   content: { padding: layout.gutter },
+  header: { gap: space.md },
   tiles: { alignItems: 'stretch' },
   tile: { flexGrow: 1, flexShrink: 1, gap: 0, paddingHorizontal: space.sm },
   village: { marginTop: space.xl },

@@ -1,6 +1,7 @@
 import { FailedDelivery } from '@halbeej/core/delivery/api';
 import { failedDeliveryReasons } from '@halbeej/core/orders/reasons';
 import type { ReactNode } from 'react';
+import { unlessAlready } from '@/components/orders/unlessAlready';
 import { ChipsField } from '@/components/ui/form/ChipsField';
 import { EditorSheet } from '@/components/ui/form/EditorSheet';
 import { useZodForm } from '@/components/ui/form/useZodForm';
@@ -21,7 +22,11 @@ export function FailedDeliverySheet({ orderId, onClose }: Props): ReactNode {
       title={t('courier.fail.button')}
       form={form}
       savedMessage={t('courier.fail.done')}
-      onSave={(body) => fail({ params: { id: orderId }, body }).unwrap()}
+      onSave={(body) =>
+        fail({ params: { id: orderId }, body })
+          .unwrap()
+          .catch(unlessAlready('shipped'))
+      }
       onClose={onClose}
     >
       <ChipsField

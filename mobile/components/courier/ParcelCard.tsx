@@ -5,14 +5,14 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconLine } from '@/components/ui/IconLine';
 import { LinkText } from '@/components/ui/LinkText';
+import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { radius, space } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
-import { useSetOutMutation } from '@/store/endpoints/courier';
 import { CallButton } from './CallButton';
 import { CashDue } from './CashDue';
-import { useAttempt } from './useAttempt';
+import { StartButton } from './SettingOut';
 import { useContents } from './useContents';
 
 interface Props {
@@ -41,6 +41,13 @@ export function ParcelCard({ parcel, onEnterCode, onFail }: Props): ReactNode {
       />
       <IconLine icon="cube-outline" text={contents} />
       <CashDue paise={parcel.collectPaise} />
+      {parcel.failedBecause && (
+        <Notice
+          tone="grey"
+          icon="return-down-back"
+          text={t('courier.fail.last', { reason: t(`orders.reasons.${parcel.failedBecause}`) })}
+        />
+      )}
       {parcel.status === 'shipped' ? (
         <StartButton key={parcel.id} id={parcel.id} />
       ) : (
@@ -55,21 +62,6 @@ export function ParcelCard({ parcel, onEnterCode, onFail }: Props): ReactNode {
         </Row>
       )}
     </Card>
-  );
-}
-
-function StartButton({ id }: { id: string }): ReactNode {
-  const { t } = useLocale();
-  const attempt = useAttempt();
-  const [setOut, { isLoading }] = useSetOutMutation();
-  return (
-    <Button
-      variant="secondary"
-      needsNetwork
-      label={t('courier.start')}
-      loading={isLoading}
-      onPress={() => attempt(setOut({ params: { id } }).unwrap(), () => t('courier.started'))}
-    />
   );
 }
 
