@@ -47,6 +47,13 @@ test('a buyer is still signed in after a restart with no signal', async () => {
   expect([...disk.values()].join()).not.toContain('token of Asha');
 });
 
+test('the token is saved so that no backup carries it to another phone', async () => {
+  await signedInAs('Asha');
+  expect(secureStore.setItemAsync).toHaveBeenLastCalledWith(expect.any(String), 'token of Asha', {
+    keychainAccessible: secureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+  });
+});
+
 test('signing out leaves nothing of the buyer, and keeps the catalogue and language', async () => {
   const { store, result } = await signedInAs('Asha');
   network.answer = ({ url }) => ({ data: url === '/product' ? aCard(1) : { for: 'Asha' } });

@@ -23,7 +23,8 @@ export const asyncStorage = {
 };
 
 export const secureStore = {
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1,
   getItemAsync: jest.fn(async (key: string) => keystore.get(key) ?? null),
-  setItemAsync: async (key: string, value: string) => void keystore.set(key, value),
+  setItemAsync: jest.fn(async (key: string, value: string) => void keystore.set(key, value)),
   deleteItemAsync: async (key: string) => void keystore.delete(key),
 };
