@@ -12,6 +12,8 @@ export const attentionKinds = [
   'flagged_rentals',
   'new_orders',
   'rental_requests',
+  'overdue_machines',
+  'owed_deposits',
   'waiting_tickets',
   'waiting_invoices',
   'low_stock',

@@ -3,6 +3,7 @@ import {
   attentionKinds,
   MAX_ATTENTION_COUNT,
 } from '@halbeej/core/dashboard/api';
+import { istDate } from '@halbeej/core/values/time';
 import { type SQL, sql } from 'drizzle-orm';
 import { itsStock } from '../catalogue/cards';
 import { productFlags } from '../catalogue/staffList';
@@ -35,6 +36,12 @@ const counters: Record<AttentionKind, Counter> = {
   flagged_rentals: (db) => countRows(db, sql`${rentals} where ${inRentalQueue.flagged}`),
   rental_requests: (db) => countRows(db, sql`${rentals} where ${inRentalQueue.requested}`),
   waiting_tickets: (db) => countRows(db, sql`${tickets} where ${isWaiting}`),
+  overdue_machines: (db, now) =>
+    countRows(
+      db,
+      sql`${rentals} where ${inRentalQueue.in_use} and ${rentals.endDate} < ${istDate(now)}`,
+    ),
+  owed_deposits: (db) => countRows(db, sql`${rentals} where ${inRentalQueue.deposit_owed}`),
   waiting_invoices: (db) => countRows(db, sql`${waitingInvoices}`),
   low_stock: (db) =>
     countRows(

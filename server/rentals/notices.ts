@@ -1,5 +1,5 @@
 import type { RentalMove, RentalReason } from '@halbeej/core/rentals/status';
-import { inLanguage } from '@halbeej/core/values/language';
+import { inLanguage, type Language } from '@halbeej/core/values/language';
 import type { Vocabulary } from '@halbeej/core/values/vocabulary';
 import { eq } from 'drizzle-orm';
 import { notify } from '../notifications/notify';
@@ -51,6 +51,15 @@ const advice: Vocabulary<News | RentalReason> = {
   by_shop: nothingToPay,
 };
 
+/** A farmer may have several requests for one machine, so a notice names the days. */
+function daysOf({ startDate, endDate }: RentalRow, language: Language): string {
+  const dayMonth = { day: 'numeric', month: 'long', timeZone: 'UTC' } as const;
+  return new Intl.DateTimeFormat(`${language}-IN`, dayMonth).formatRange(
+    new Date(startDate),
+    new Date(endDate),
+  );
+}
+
 export async function tellBuyer(
   tx: Tx,
   rental: RentalRow,
@@ -64,8 +73,9 @@ export async function tellBuyer(
       .from(listings)
       .where(eq(listings.id, rental.listingId)),
   );
-  const { en, hi } = advice[reason ?? news];
-  const body = { en: `${title.en}: ${en}`, hi: `${inLanguage(title, 'hi')}: ${hi}` };
+  const bodyIn = (language: Language): string =>
+    `${inLanguage(title, language)} (${daysOf(rental, language)}): ${advice[reason ?? news][language]}`;
+  const body = { en: bodyIn('en'), hi: bodyIn('hi') };
   const about = { kind: 'rental', id: rental.id } as const;
   await notify(tx, rental.userId, { about, title: titles[news], body }, now);
 }

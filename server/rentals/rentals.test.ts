@@ -106,6 +106,9 @@ test('of two confirmations that share a day, one wins', async () => {
   );
   expect(replies.map(({ status }) => status)).toEqual([200, 409]);
   expect(await lastEvent(his)).toMatchObject({ status: 'rejected', reason: 'days_taken' });
+  const [{ body }] = (await ravi.get('/notifications')).items;
+  expect(body.en).toMatch(/^Red tractor \(12\W+14 March\): Those days went/);
+  expect(body.hi).toMatch(/^लाल ट्रैक्टर \(12.+14 मार्च\)/);
 
   await moveRental(staff, later, 'confirmed');
   expect((await server.guest.get(`/rental-listings/${tractor.id}`)).taken).toEqual([
@@ -169,6 +172,18 @@ test('a rental goes out and comes back with its deposit, and the farmer hears of
     'Machine returned',
     'Deposit returned',
   ]);
+});
+
+test('the dashboard counts a machine that is overdue, and then its deposit', async () => {
+  const rental = await asha.post('/rentals', inMarch(await newListing(staff), 10, 12));
+  const attention = async () => (await staff.get('/staff/dashboard')).attention;
+  await moveRental(staff, rental, 'confirmed', 'in_use');
+  server.clock.stopAt('2027-03-12T23:59:00+05:30');
+  expect(await attention()).toMatchObject({ overdue_machines: 0, owed_deposits: 0 });
+  server.clock.stopAt('2027-03-13T00:00:00+05:30');
+  expect(await attention()).toMatchObject({ overdue_machines: 1, owed_deposits: 0 });
+  await moveRental(staff, rental, 'returned');
+  expect(await attention()).toMatchObject({ overdue_machines: 0, owed_deposits: 1 });
 });
 
 test('a request still unanswered on its first day is rejected', async () => {

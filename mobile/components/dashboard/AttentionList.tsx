@@ -26,6 +26,8 @@ const rows: Record<AttentionKind, { icon: IconName; tone: Tone; href: Href }> = 
   flagged_rentals: { icon: 'warning-outline', tone: 'red', href: '/staff/rentals?queue=flagged' },
   rental_requests: { icon: 'tractor', tone: 'blue', href: '/staff/rentals?queue=requested' },
   waiting_tickets: { icon: 'chatbubbles-outline', tone: 'amber', href: '/staff/tickets' },
+  overdue_machines: { icon: 'tractor', tone: 'amber', href: '/staff/rentals?queue=in_use' },
+  owed_deposits: { icon: 'cash-outline', tone: 'amber', href: '/staff/rentals?queue=deposit_owed' },
   waiting_invoices: { icon: 'document-text-outline', tone: 'amber', href: '/staff/invoices' },
   low_stock: { icon: 'cube-outline', tone: 'amber', href: '/staff/products?flag=low_stock' },
   no_gst: { icon: 'calculator-outline', tone: 'grey', href: '/staff/products?flag=no_gst' },
