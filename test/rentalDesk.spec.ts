@@ -52,6 +52,9 @@ test('staff take a rental from request to returned deposit, and the farmer follo
   await openQueue(desk.page, 'Deposit due');
   await take('Record deposit return', 'Deposit return recorded');
   await expect(shown(page, /^Deposit returned on/)).toBeVisible();
+
+  await desk.page.getByRole('searchbox').fill(rival.phone.slice(3));
+  await expect(button(desk.page, /Rejected/)).toHaveCount(2);
 });
 
 test('the rental pages of staff read in Hindi and at a desk', async ({

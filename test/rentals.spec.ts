@@ -2,7 +2,7 @@ import { fleet } from '@halbeej/dev-server/demo/fleet';
 import { expect, test } from './support/journey';
 import { anAddress, newPerson } from './support/people';
 import { dayFromNow, newListing } from './support/rentals';
-import { amountOf, button, shown } from './support/shopping';
+import { amountOf, button, shown, toast } from './support/shopping';
 import { signInBySms } from './support/signInSteps';
 
 test('a guest sees the total and each refusal as they choose, and keeps the dates through sign-in', async ({
@@ -53,9 +53,21 @@ test('a guest sees the total and each refusal as they choose, and keeps the date
   ]);
   await app.checkScreen('rental-requested');
 
+  await button(page, 'Back').click();
+  await button(page, /35 HP tractor/).click();
+  await shown(page, 'You have asked for this machine').scrollIntoViewIfNeeded();
+  await app.checkScreen('listing-asked');
+  await button(page, /^Rental R\d+ Requested/).click();
   await button(page, 'Cancel rental').click();
   await button(page, 'Yes, cancel it').click();
   await expect(shown(page, /^This rental was cancelled/)).toBeVisible();
+
+  await button(page, 'Report a problem').click();
+  await page.getByRole('dialog').getByText('Wrong machine').click();
+  await page.getByLabel('Tell us more').fill('The owner says that it is 25 HP');
+  await button(page, 'Send complaint').click();
+  await expect(toast(page, 'We have your complaint')).toBeVisible();
+  expect((await farmer.get('/tickets')).items).toMatchObject([{ about: { kind: 'rental' } }]);
 });
 
 test('a farmer finds their own district first in Hindi, and still has it all offline', async ({
@@ -96,7 +108,7 @@ test('a farmer finds their own district first in Hindi, and still has it all off
 test.describe('on a phone set to Los Angeles', () => {
   test.use({ shop: 'empty', timezoneId: 'America/Los_Angeles' });
 
-  test('days tapped on the calendar are requested once, though the first reply is lost', async ({
+  test('days tapped on the calendar are requested once, though the reply is lost and the app restarts', async ({
     app,
     page,
     server,
@@ -105,10 +117,13 @@ test.describe('on a phone set to Los Angeles', () => {
     const tractor = await newListing(await newPerson(server, 'staff'));
     const farmer = await app.signIn(await newPerson(server));
     await farmer.post('/addresses', anAddress);
+    const tapDays = async () => {
+      await button(page, '10 Mar: Available').click();
+      await button(page, '12 Mar: Available').click();
+    };
     await app.open(`/listing/${tractor.id}`);
     await expect(button(page, '9 Mar: Not available')).toBeDisabled();
-    await button(page, '10 Mar: Available').click();
-    await button(page, '12 Mar: Available').click();
+    await tapDays();
     await expect(amountOf(page, 'Total')).toHaveText('₹4,400');
 
     await page.route(
@@ -121,7 +136,11 @@ test.describe('on a phone set to Los Angeles', () => {
     );
     await button(page, 'Request rental').click();
     await expect(page.getByRole('main').getByRole('alert').first()).toBeVisible();
+
+    await app.open(`/listing/${tractor.id}`);
+    await tapDays();
     await button(page, 'Request rental').click();
+    await expect(shown(page, /^We are checking with the supplier/)).toBeVisible();
     await expect(shown(page, '10 Mar – 12 Mar 2027')).toBeVisible();
     expect((await farmer.get('/rentals')).items).toHaveLength(1);
   });

@@ -30,6 +30,7 @@ export const rentalDesk = strings({
       notHandedOver: 'The first day has passed without a handover.',
       notBack: 'The machine is overdue.',
     },
+    handOverEarly: 'Hand over before its first day?',
     notYet: 'Not yet',
     reason: 'Reason',
     reasonHint: 'Optional. The farmer will read it.',
@@ -38,7 +39,7 @@ export const rentalDesk = strings({
         button: 'Confirm',
         title: 'Confirm this rental?',
         message:
-          'Check first that {{supplier}} can give the machine for {{dates}}. Other requests for these days will be rejected.',
+          'Check first that {{supplier}} ({{phone}}) can give the machine for {{dates}}. Other requests for these days will be rejected.',
         done: 'Rental confirmed',
       },
       in_use: {
@@ -129,6 +130,7 @@ export const rentalDesk = strings({
       notHandedOver: 'पहला दिन निकल गया, पर मशीन नहीं दी गई।',
       notBack: 'मशीन लौटाने की तारीख़ निकल गई है।',
     },
+    handOverEarly: 'मशीन तय दिन से पहले दे दी?',
     notYet: 'अभी नहीं',
     reason: 'वजह',
     reasonHint: 'ज़रूरी नहीं। यह किसान को दिखेगी।',
@@ -137,7 +139,7 @@ export const rentalDesk = strings({
         button: 'पक्की करें',
         title: 'यह बुकिंग पक्की करें?',
         message:
-          'पहले {{supplier}} से पूछ लें कि मशीन {{dates}} को मिल सकती है। इन दिनों की बाकी बुकिंग नामंज़ूर हो जाएँगी।',
+          'पहले {{supplier}} ({{phone}}) से पूछ लें कि मशीन {{dates}} को मिल सकती है। इन दिनों की बाकी बुकिंग नामंज़ूर हो जाएँगी।',
         done: 'बुकिंग पक्की हो गई',
       },
       in_use: {

@@ -37,6 +37,7 @@ export const rentals = strings({
     endDate: 'End date',
     calendar: {
       weekdays: ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'],
+      hint: 'Tap your first day, then your last.',
       earlier: 'Previous month',
       later: 'Next month',
       past: 'Not available',
@@ -53,6 +54,7 @@ export const rentals = strings({
     sent: 'Request sent',
     earlierArrived:
       'Your earlier request for this machine did reach us. Check it before you send another.',
+    alreadyAsked: 'You have asked for this machine',
     mine: {
       title: 'My rentals',
       empty: 'No rentals yet',
@@ -127,6 +129,7 @@ export const rentals = strings({
     endDate: 'आख़िरी दिन',
     calendar: {
       weekdays: ['रवि', 'सोम', 'मंगल', 'बुध', 'गुरु', 'शुक्र', 'शनि'],
+      hint: 'पहला दिन दबाएँ, फिर आख़िरी दिन।',
       earlier: 'पिछला महीना',
       later: 'अगला महीना',
       past: 'उपलब्ध नहीं',
@@ -142,6 +145,7 @@ export const rentals = strings({
     request: 'बुकिंग भेजें',
     sent: 'बुकिंग भेज दी गई',
     earlierArrived: 'इस मशीन की आपकी पिछली बुकिंग हमें मिल गई थी। दूसरी भेजने से पहले उसे देख लें।',
+    alreadyAsked: 'इस मशीन की आपकी बुकिंग',
     mine: {
       title: 'मेरी बुकिंग',
       empty: 'अभी कोई बुकिंग नहीं',

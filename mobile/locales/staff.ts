@@ -24,7 +24,7 @@ export const staff = strings({
       offers: 'Offers',
       import: 'Import products',
       export: 'Export',
-      rentals: 'Rental requests',
+      rentals: 'Rental bookings',
       listings: 'Rental listings',
       suppliers: 'Suppliers',
       tickets: 'Complaints',

@@ -1,5 +1,7 @@
 import { MoveNote } from '@halbeej/core/rentals/api';
+import { formatPhone } from '@halbeej/core/values/digits';
 import { formatRupees } from '@halbeej/core/values/money';
+import { istDate } from '@halbeej/core/values/time';
 import type { ReactNode } from 'react';
 import { ConfirmDialog } from '@/components/ui/Dialog';
 import { EditorSheet } from '@/components/ui/form/EditorSheet';
@@ -8,6 +10,7 @@ import { useZodForm } from '@/components/ui/form/useZodForm';
 import { useToast } from '@/components/ui/Toast';
 import { useDates } from '@/hooks/useDates';
 import { useLocale } from '@/hooks/useLocale';
+import { useNow } from '@/hooks/useNow';
 import { useMoveRentalMutation, useReturnDepositMutation } from '@/store/endpoints/rentalDesk';
 import type { RentalTask } from './RentalSteps';
 
@@ -19,6 +22,7 @@ export function StepDialog({ rental, step, onClose }: Props): ReactNode {
   const toast = useToast();
   const [move] = useMoveRentalMutation();
   const [returnDeposit] = useReturnDepositMutation();
+  const isEarly = istDate(useNow()) < rental.startDate && step === 'in_use';
   if (step === 'rejected' || step === 'cancelled')
     return <CallOffSheet rental={rental} step={step} onClose={onClose} />;
 
@@ -32,9 +36,10 @@ export function StepDialog({ rental, step, onClose }: Props): ReactNode {
   return (
     <ConfirmDialog
       icon={step === 'deposit' ? 'cash-outline' : 'tractor'}
-      title={t(`rentalDesk.steps.${step}.title`)}
+      title={t(isEarly ? 'rentalDesk.handOverEarly' : `rentalDesk.steps.${step}.title`)}
       message={t(`rentalDesk.steps.${step}.message`, {
         supplier: rental.supplier.name,
+        phone: formatPhone(rental.supplier.phone),
         dates: dates.range(rental.startDate, rental.endDate),
         total: formatRupees(rental.totalPaise),
         deposit: formatRupees(rental.depositPaise),

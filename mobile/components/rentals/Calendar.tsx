@@ -50,9 +50,14 @@ export function Calendar({ wanted, taken, firstDay, onChange }: CalendarProps): 
           disabled={month <= monthOf(firstDay)}
           onPress={() => turn(-1)}
         />
-        <Text variant="strong" aria-live="polite">
-          {t('common.time.months', { returnObjects: true })[Number(monthNumber) - 1]} {year}
-        </Text>
+        <View style={styles.cell}>
+          <Text variant="strong" align="center" aria-live="polite">
+            {t('common.time.months', { returnObjects: true })[Number(monthNumber) - 1]} {year}
+          </Text>
+          <Text variant="caption" color="muted" align="center">
+            {t('rentals.calendar.hint')}
+          </Text>
+        </View>
         <IconButton
           icon="chevron-forward"
           label={t('rentals.calendar.later')}

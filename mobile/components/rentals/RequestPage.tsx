@@ -24,6 +24,7 @@ import { useUser } from '@/hooks/useUser';
 import { asProblem } from '@/store/problem';
 import { DateChooser } from './DateChooser';
 import { ListingSummary } from './ListingSummary';
+import { OpenRentals } from './OpenRentals';
 import { RentalPriceSummary } from './RentalPriceSummary';
 import { useRentalRequest } from './useRentalRequest';
 
@@ -91,6 +92,7 @@ export function RequestPage({ listing, form, query }: Props): ReactNode {
     >
       <ListingSummary listing={listing} />
       <View style={styles.sections}>
+        {user && <OpenRentals listingId={listing.id} />}
         <Section title={t('rentals.dates')}>{dates}</Section>
         {user && (
           <Section title={t('rentals.address')}>
