@@ -34,6 +34,16 @@ test('the past holds orders in every status and many reviews, and its books bala
   expect(await brokenInvariants(server.shop.pool)).toEqual([]);
 });
 
+test('the inbox runs in time order with its old news read, recharges among it', async () => {
+  const inbox = await server.sql('select * from notifications order by id');
+  const times = inbox.map((notice) => +new Date(notice.created_at));
+  expect(times).toEqual(times.toSorted((a, b) => a - b));
+  expect(inbox.filter((notice) => notice.about_kind === 'recharge')).toMatchObject([
+    { title: { en: 'Your ₹1,000 recharge is done' }, is_read: true },
+    { title: { en: 'Your ₹500 recharge is done' }, is_read: true },
+  ]);
+});
+
 test('nobody has bought a product that journeys rely on', async () => {
   const bought = await server.sql(
     'select sku from order_lines join products on products.id = product_id where sku = any($1)',

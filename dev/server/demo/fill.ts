@@ -1,6 +1,7 @@
 import type { Server } from '@halbeej/server/createServer';
 import { addProducts } from './catalogue';
 import { addFaq } from './faq';
+import { ageInboxes } from './inbox';
 import { addCampaigns, addMissingDeals, extendCampaigns } from './offers';
 import { addPast } from './past/replay';
 import { addPeople } from './people';
@@ -19,6 +20,7 @@ export async function fillDemoShop({ shop }: Server): Promise<void> {
   await addMissingDeals(shop);
   await addCampaigns(shop);
   await addRentals(shop, staff.id, buyer.id);
+  await ageInboxes(shop);
 }
 
 /** Run at each start, so that offers and deals are live however long ago the shop was filled. */

@@ -1,5 +1,4 @@
 import { DAY } from '@halbeej/core/values/time';
-import { markRead } from '@halbeej/server/notifications/inbox';
 import { openSheet, paymentFor } from '@halbeej/server/payments/open';
 import { settlePayment } from '@halbeej/server/payments/settle';
 import type { Shop } from '@halbeej/server/shop';
@@ -27,6 +26,5 @@ export async function addUic(today: Shop, userId: string): Promise<void> {
     await payments.capture(String(sheet.reference));
     await settlePayment(shop, rechargePayable, await paymentFor(shop.db, userId, id));
     await creditRecharge(shop, id);
-    await markRead(shop.db, userId, { aboutId: id });
   }
 }
