@@ -81,6 +81,7 @@ test('a failed order opens on where the money is, also when it arrives late', as
   await app.setLanguage('hi');
   await app.open(`/orders/${(await readOrder()).id}`);
   await expect(shown(page, '₹499 का रिफ़ंड')).toBeInViewport();
+  await expect(shown(page, 'पैसे देर से पहुँचे')).toBeVisible();
   await app.checkScreen('order-late-payment-hi');
 });
 
@@ -98,6 +99,23 @@ test('after a restart mid-payment the app checks, and finds the order paid', asy
 
   await expect(shown(page, 'Paid')).toBeVisible();
   expect((await buyer.get('/cart')).items).toEqual([]);
+});
+
+test('a buyer who paid and restarts with no signal is told not to pay again', async ({
+  app,
+  page,
+  server,
+}) => {
+  const { reference } = await openSheet(app, server);
+  await app.setOffline(true);
+  await server.payments.capture(reference);
+
+  await app.open('/');
+  await expect(shown(page, /^Do not pay again/)).toBeVisible();
+  await app.checkScreen('payment-checking-offline');
+
+  await app.setOffline(false);
+  await expect(shown(page, 'Paid')).toBeVisible({ timeout: 30_000 });
 });
 
 test('after a restart, a buyer who did not pay gets back to checkout', async ({

@@ -48,7 +48,7 @@ export const Order = z.object({
   paymentMethod: z.enum(paymentMethods),
   paymentId: z.string().nullable(),
   /** Whether money was taken. What has gone back since is in `refunds`. */
-  paymentState: z.enum(['checking', 'due_on_delivery', 'paid', 'not_charged']),
+  paymentState: z.enum(['checking', 'due_on_delivery', 'paid', 'paid_late', 'not_charged']),
   refunds: z.array(Refund),
   /** Set while the order is out for delivery. */
   deliveryOtp: z.string().nullable(),

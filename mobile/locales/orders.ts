@@ -50,6 +50,7 @@ export const orders = strings({
       checking: 'Being checked',
       due_on_delivery: 'To pay on delivery',
       paid: 'Paid',
+      paid_late: 'Money came late',
       not_charged: 'Not charged',
     },
     code: {
@@ -119,6 +120,7 @@ export const orders = strings({
       checking: 'जाँच हो रही है',
       due_on_delivery: 'डिलीवरी पर देना है',
       paid: 'पेमेंट हो गया',
+      paid_late: 'पैसे देर से पहुँचे',
       not_charged: 'पैसे नहीं लिए',
     },
     code: {

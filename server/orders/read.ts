@@ -81,7 +81,7 @@ type WholeOrder = OrderRow & Pick<Order, 'courier' | 'items' | 'events' | 'refun
 
 function paymentState({ paymentMethod, status, refunds }: WholeOrder): Order['paymentState'] {
   if (status === 'pending_payment') return 'checking';
-  if (status === 'payment_failed') return refunds.length > 0 ? 'paid' : 'not_charged';
+  if (status === 'payment_failed') return refunds.length > 0 ? 'paid_late' : 'not_charged';
   if (paymentMethod === 'online' || status === 'delivered') return 'paid';
   return status === 'cancelled' ? 'not_charged' : 'due_on_delivery';
 }

@@ -11,6 +11,7 @@ const stateTones: Record<Order['paymentState'], Tone> = {
   checking: 'amber',
   due_on_delivery: 'amber',
   paid: 'green',
+  paid_late: 'amber',
   not_charged: 'grey',
 };
 

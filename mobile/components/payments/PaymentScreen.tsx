@@ -14,11 +14,13 @@ import { selectCheckout } from '@/store/checkout';
 import { useOrderQuery } from '@/store/endpoints/orders';
 import { NotPaidButton } from './NotPaidButton';
 import { usePaymentVerdict } from './useOnlinePayment';
+import { useOrderBeingPaid } from './useOrderPayment';
 
 export function PaymentScreen({ orderId }: { orderId: string }): ReactNode {
   const { t } = useLocale();
   const query = useOrderQuery({ params: { id: orderId } });
   const isPaying = useAppSelector((state) => selectCheckout(state).step === 'paying');
+  const isRemembered = useOrderBeingPaid() === orderId;
   const status = query.currentData?.status;
   const isOpen = status === 'pending_payment';
   usePaymentVerdict(isOpen && !isPaying ? orderId : undefined);
@@ -26,30 +28,38 @@ export function PaymentScreen({ orderId }: { orderId: string }): ReactNode {
   if (status && !isOpen && !isPaying) {
     return <Redirect href={status === 'payment_failed' ? '/checkout' : `/orders/${orderId}`} />;
   }
+  // A buyer whose money is in doubt is told so even when the order cannot be read.
+  const waiting = <Waiting orderId={orderId} order={query.currentData} isPaying={isPaying} />;
   return (
     <Screen title={t('payments.title')} query={query}>
-      <QueryState query={query}>
-        {(order) => <Waiting order={order} isPaying={isPaying} />}
-      </QueryState>
+      {isRemembered ? waiting : <QueryState query={query}>{() => waiting}</QueryState>}
     </Screen>
   );
 }
 
-function Waiting({ order, isPaying }: { order: Order; isPaying: boolean }): ReactNode {
+interface WaitingProps {
+  orderId: string;
+  order: Order | undefined;
+  isPaying: boolean;
+}
+
+function Waiting({ orderId, order, isPaying }: WaitingProps): ReactNode {
   const { t } = useLocale();
   const { choice } = useAppSelector(selectCheckout);
   const method = t(`payments.methods.${isPaying && choice ? choice : 'online'}`);
 
   return (
     <>
-      <View style={styles.amount}>
-        <Text variant="amount" color="green">
-          {formatRupees(order.totalPaise)}
-        </Text>
-        <Text color="muted" align="center">
-          {`${method} · ${t('orders.number', { number: order.number })}`}
-        </Text>
-      </View>
+      {order && (
+        <View style={styles.amount}>
+          <Text variant="amount" color="green">
+            {formatRupees(order.totalPaise)}
+          </Text>
+          <Text color="muted" align="center">
+            {`${method} · ${t('orders.number', { number: order.number })}`}
+          </Text>
+        </View>
+      )}
       <View aria-live="polite" style={styles.progress}>
         <Spinner size="large" />
         <Text role="heading" variant="heading" align="center">
@@ -59,7 +69,7 @@ function Waiting({ order, isPaying }: { order: Order; isPaying: boolean }): Reac
           {t(isPaying ? 'payments.payingHint' : 'payments.checkingHint')}
         </Text>
       </View>
-      {!isPaying && <NotPaidButton id={order.id} />}
+      {!isPaying && <NotPaidButton id={orderId} />}
     </>
   );
 }
