@@ -55,6 +55,11 @@ test('staff take a rental from request to returned deposit, and the farmer follo
 
   await desk.page.getByRole('searchbox').fill(rival.phone.slice(3));
   await expect(button(desk.page, /Rejected/)).toHaveCount(2);
+
+  await app.signIn(rival);
+  await app.open(`/rentals/${unwanted.id}`);
+  await expect(shown(page, 'Due for service')).toBeInViewport();
+  await app.checkScreen('rental-rejected');
 });
 
 test('the rental pages of staff read in Hindi and at a desk', async ({

@@ -4,7 +4,7 @@ export const rentals = strings({
   en: {
     title: 'Rent equipment',
     equipmentType: 'Equipment type',
-    allTypes: 'All equipment',
+    allTypes: 'All types',
     district: 'District',
     allDistricts: 'All districts',
     yourDistrict: '{{district}}, near you',

@@ -14,12 +14,12 @@ export async function fillDemoShop({ shop }: Server): Promise<void> {
   const { staff, courier, buyer } = await addPeople(shop);
   await addSettings(shop);
   await addFaq(shop);
+  await addRentals(shop, staff.id, buyer.id);
   await addUic(shop, buyer.id);
   await addProducts(shop, staff.id);
   await addPast(shop, buyer.id, { staffId: staff.id, courierId: courier.id });
   await addMissingDeals(shop);
   await addCampaigns(shop);
-  await addRentals(shop, staff.id, buyer.id);
   await ageInboxes(shop);
 }
 

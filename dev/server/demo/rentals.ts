@@ -20,13 +20,14 @@ interface Story {
   steps: [step: RentalMove | 'deposit', day: number][];
 }
 
+// The buyer's news is older than their orders, since the inbox lists it in the order written.
 // prettier-ignore
 const stories: Story[] = [
-  { who: 'buyer', machine: 'seedDrill', asked: -26, days: [-22, -21], steps: [['confirmed', -25], ['in_use', -22], ['returned', -21], ['deposit', -20]] },
+  { who: 'buyer', machine: 'seedDrill', asked: -38, days: [-34, -33], steps: [['confirmed', -37], ['in_use', -34], ['returned', -33], ['deposit', -32]] },
+  { who: 'buyer', machine: 'rotavator', asked: -31, days: [5, 6], steps: [['confirmed', -30]] },
   { who: 'savitri', machine: 'thresher', asked: -8, days: [-3, -1], steps: [['confirmed', -7], ['in_use', -3], ['returned', -1]] },
   { who: 'harpal', machine: 'pump', asked: -5, days: [-1, 3], steps: [['confirmed', -4], ['in_use', -1]] },
   { who: 'savitri', machine: 'tractor', asked: -3, days: [8, 10], steps: [['confirmed', -2]] },
-  { who: 'buyer', machine: 'rotavator', asked: -2, days: [5, 6], steps: [['confirmed', -1]] },
   { who: 'harpal', machine: 'trolley', asked: -1, days: [12, 14], steps: [] },
   { who: 'buyer', machine: 'trolley', asked: 0, days: [14, 15], steps: [] },
 ];

@@ -39,9 +39,11 @@ export function ListingSummary({ listing }: { listing: Listing }): ReactNode {
             <Avatar name={supplier.name} size={layout.compact} />
             <View style={styles.name}>
               <Text variant="strong">{supplier.name}</Text>
-              <IconLine icon="location-outline" text={listing.district} />
+              <Row spread wrap gap="xs">
+                <IconLine icon="location-outline" text={listing.district} />
+                <VerifiedPill verified={supplier.verified} />
+              </Row>
             </View>
-            <VerifiedPill verified={supplier.verified} />
           </Row>
         </Card>
       </View>

@@ -40,12 +40,17 @@ function Details({ rental }: { rental: Rental }): ReactNode {
     end: dates.weekday(rental.endDate),
     amount: formatRupees(rental.totalPaise),
   });
+  const { note, reason } = rental.events.at(-1) ?? {};
+  const why = note ?? (reason && t(`rentals.reasons.${reason}`));
   return (
     <>
       <RentalCard rental={rental} />
       <Notice tone={rentalTones[status]} icon="information-circle-outline" text={whatNext}>
         {calledOff.includes(status) && (
-          <LinkText label={t('rentals.seeMachines')} onPress={() => router.dismissTo('/rent')} />
+          <>
+            {why ? <Text variant="strong">{why}</Text> : null}
+            <LinkText label={t('rentals.seeMachines')} onPress={() => router.dismissTo('/rent')} />
+          </>
         )}
       </Notice>
       <OrderSection title={t('rentals.supplier')}>
