@@ -15,6 +15,7 @@ const byName: [RegExp, unknown][] = [
   [/^otp$/, '1234'],
   [/^number$/, '123456789012'],
   [/^hsn$/, '1209'],
+  [/^dryRun$/, 'true'],
   [/^hash$/, 'a'.repeat(16)],
   [/^(gstin|email)$/, ''],
   [/^(images)$/, []],
