@@ -38,7 +38,7 @@ test('a farmer who never opened Help can read it after a restart with no signal'
   await app.setOffline(true);
   await app.open('/help');
 
-  await expect(page.getByText('18000004252')).toBeVisible();
+  await expect(page.getByText('1800 000 4252')).toBeVisible();
   await expect(page.getByRole('button', { name: 'हेल्पलाइन पर फ़ोन करें' })).toBeEnabled();
   await page.getByRole('button', { name: 'ऑर्डर कैसे करें?' }).click();
   await expect(page.getByText('हर सामान के 10 पैक तक')).toBeVisible();
@@ -61,7 +61,7 @@ test('staff add, reorder and remove questions, and a stale edit loses nothing', 
   await page.getByRole('textbox', { name: 'Question (English)' }).fill('Do you come on Sundays?');
   await page.getByRole('textbox', { name: 'Answer (English)' }).fill('Yes.');
   await app.checkScreen('faq-sheet');
-  await button('Save').click();
+  await button(/^Save$/).click();
   await button('Move up: Do you come on Sundays?').click();
   await button(/^Move up: Delivery$/).click();
   await expect
@@ -79,10 +79,10 @@ test('staff add, reorder and remove questions, and a stale edit loses nothing', 
   await page.getByRole('textbox', { name: 'Answer (English)' }).fill('Yes, until noon.');
   const entry = (await faq())[2];
   await staff.put(`/staff/faq/${entry.id}`, { ...entry, answer: { en: 'Yes.', hi: 'हाँ।' } });
-  await button('Save').click();
+  await button(/^Save$/).click();
   await button('Bring in their changes').click();
   await expect(page.getByRole('textbox', { name: 'Answer (Hindi)' })).toHaveValue('हाँ।');
-  await button('Save').click();
+  await button(/^Save$/).click();
   await expect(page.getByRole('dialog')).toHaveCount(0);
   expect((await faq())[2].answer).toEqual({ en: 'Yes, until noon.', hi: 'हाँ।' });
 

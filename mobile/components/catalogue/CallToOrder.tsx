@@ -1,4 +1,4 @@
-import { formatPhone } from '@halbeej/core/values/digits';
+import { formatHelpline } from '@halbeej/core/shop/helpline';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { useToast } from '@/components/ui/Toast';
@@ -15,7 +15,7 @@ export function CallToOrder({ name }: { name?: string }): ReactNode {
 
   const dial = async (): Promise<void> => {
     if (!phone) toast(t('catalogue.noNumber'));
-    else if (!(await call(phone))) toast(t('catalogue.callUs', { phone: formatPhone(phone) }));
+    else if (!(await call(phone))) toast(t('catalogue.callUs', { phone: formatHelpline(phone) }));
   };
 
   if (!name) return <Button icon="call" label={label} onPress={dial} />;

@@ -1,4 +1,4 @@
-import { formatPhone } from '@halbeej/core/values/digits';
+import { formatHelpline } from '@halbeej/core/shop/helpline';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { useToast } from '@/components/ui/Toast';
@@ -15,7 +15,7 @@ export function HelplineButton({ phone, ...button }: Props): ReactNode {
   const { t } = useLocale();
   const toast = useToast();
   const dial = async (): Promise<void> => {
-    if (!(await call(phone))) toast(t('help.noDialler', { phone: formatPhone(phone) }));
+    if (!(await call(phone))) toast(t('help.noDialler', { phone: formatHelpline(phone) }));
   };
   return <Button {...button} icon="call" onPress={dial} />;
 }

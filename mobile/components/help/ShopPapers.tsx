@@ -1,6 +1,6 @@
 import type { ShopDetails } from '@halbeej/core/shop/api';
 import { licenceKinds, licenceLabels } from '@halbeej/core/shop/licences';
-import { formatPhone } from '@halbeej/core/values/digits';
+import { formatHelpline } from '@halbeej/core/shop/helpline';
 import type { ReactNode } from 'react';
 import { OrderSection } from '@/components/orders/OrderSection';
 import { Card } from '@/components/ui/Card';
@@ -36,7 +36,7 @@ export function ShopPapers({ shop }: { shop: ShopDetails }): ReactNode {
             {phone ? (
               <HelplineButton
                 variant="secondary"
-                label={t('about.officer.call', { phone: formatPhone(phone) })}
+                label={t('about.officer.call', { phone: formatHelpline(phone) })}
                 phone={phone}
               />
             ) : null}

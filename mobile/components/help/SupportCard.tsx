@@ -1,4 +1,4 @@
-import { formatPhone } from '@halbeej/core/values/digits';
+import { formatHelpline } from '@halbeej/core/shop/helpline';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
@@ -23,7 +23,7 @@ export function SupportCard(): ReactNode {
         <View style={styles.words}>
           <Text color="muted">{t('help.talkToUs')}</Text>
           <Text selectable variant="title">
-            {formatPhone(shop.supportPhone)}
+            {formatHelpline(shop.supportPhone)}
           </Text>
         </View>
       </Row>
