@@ -41,6 +41,7 @@ const CartProduct = z.object({
   pricePaise: z.number(),
   /** After the best automatic offer. */
   offerPricePaise: z.number(),
+  offerEndsAt: z.string().nullable(),
   /** What the entered coupon offers on this product, or 0. */
   couponPct: z.number(),
   stock: z.number(),

@@ -1,6 +1,6 @@
 import type { ProductCard } from '../catalogue/card';
 import { type CartProduct, MAX_QTY, type PricedCart } from './api';
-import type { WantedLine } from './pricing';
+import { priceCart, type WantedLine } from './pricing';
 
 /** A line's new quantity; 0 removes it. Applying an edit twice is the same as applying it once. */
 export interface CartEdit {
@@ -19,6 +19,7 @@ export function toCartProduct(card: ProductCard): CartProduct {
     mrpPaise,
     pricePaise,
     offerPricePaise: salePricePaise,
+    offerEndsAt: card.offerEndsAt,
     couponPct: 0,
     stock,
     onSale: !card.callToOrder,
@@ -46,4 +47,16 @@ export function applyEdits(cart: PricedCart, edits: CartEdit[]): WantedLine[] {
     byProduct.set(product.productId, { ...(isBuyable ? known : product), requestedQty: qty });
   }
   return [...byProduct.values()].filter((line) => line.requestedQty > 0);
+}
+
+/** A saved cart can outlive its offers. */
+export function withoutEndedOffers(
+  cart: PricedCart,
+  hasEnded: (end: string | null) => boolean,
+): PricedCart {
+  if (!cart.items.some((line) => hasEnded(line.offerEndsAt))) return cart;
+  const lines = applyEdits(cart, []).map((line) =>
+    hasEnded(line.offerEndsAt) ? { ...line, offerPricePaise: line.pricePaise } : line,
+  );
+  return priceCart(lines, cart.coupon);
 }

@@ -15,6 +15,7 @@ function line({ id = 'seed', price = 15_000, qty = 1, offerPct = 0, ...rest }) {
     mrpPaise: price,
     pricePaise: price,
     offerPricePaise: price - unitDiscount(price, offerPct),
+    offerEndsAt: null,
     couponPct: 0,
     stock: 100,
     onSale: true,

@@ -1,9 +1,11 @@
 import type { PricedCart } from '@halbeej/core/cart/api';
-import { qtyIn } from '@halbeej/core/cart/edits';
+import { qtyIn, withoutEndedOffers } from '@halbeej/core/cart/edits';
 import type { Query } from '@/components/ui/query';
 import { selectCart, selectUnsaved } from '@/store/cart/draft';
 import { useCartQuery } from '@/store/endpoints/cart';
 import { useFreshOnFocus } from './useFreshOnFocus';
+import { useHasEnded } from './useHasEnded';
+import { useIsOnline } from './useIsOnline';
 import { useAppSelector } from './useStore';
 
 interface CartQuery extends Query<PricedCart> {
@@ -14,7 +16,9 @@ interface CartQuery extends Query<PricedCart> {
 /** The cart for a signed-in screen. Prices and stock are read afresh each time it is opened. */
 export function useCart(): CartQuery {
   const query = useFreshOnFocus(useCartQuery());
-  const currentData = useAppSelector(selectCart);
+  const cart = useAppSelector(selectCart);
+  const hasEnded = useHasEnded(cart?.items.map((line) => line.offerEndsAt) ?? []);
+  const currentData = useIsOnline() ? cart : cart && withoutEndedOffers(cart, hasEnded);
   const isSaving = useAppSelector((state) => selectUnsaved(state).length > 0);
   return { ...query, currentData, isSaving };
 }
