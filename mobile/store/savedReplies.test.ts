@@ -53,6 +53,18 @@ test('after a restart with no signal, a product that was seen shows with its age
   expect(+result.current.savedAt! - seenAt).toBeLessThan(MINUTE);
 });
 
+test('a product seen only in an old list has the age of that list', async () => {
+  const listedAt = Date.now();
+  network.answer = () => ({ data: { items: [aCard(7)], nextCursor: null } });
+  await open(useList);
+  jest.setSystemTime(listedAt + 30 * HOUR);
+  await seeProduct();
+
+  network.answer = () => 'no signal';
+  const { result } = await open(() => [useProductPage(), useSavedAt(aCard(7))] as const);
+  expect(+result.current[1]! - listedAt).toBeLessThan(MINUTE);
+});
+
 test('a slow link shows the saved price first, then the new one', async () => {
   await seeProduct();
   const release = holdReplies();

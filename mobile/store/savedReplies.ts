@@ -1,4 +1,9 @@
-import { isFulfilled, isRejectedWithValue, type Middleware } from '@reduxjs/toolkit';
+import {
+  isFulfilled,
+  isRejectedWithValue,
+  type Middleware,
+  weakMapMemoize,
+} from '@reduxjs/toolkit';
 import { HttpStatusCode } from 'axios';
 import type { AppDispatch, AppState, AppThunk } from '.';
 import { api } from './api';
@@ -103,6 +108,13 @@ export const savedReplies: Middleware<object, AppState, AppDispatch> =
     return result;
   };
 
+function findIds(value: unknown): unknown[] {
+  if (typeof value !== 'object' || value === null) return [];
+  return 'id' in value ? [value.id] : Object.values(value).flatMap(findIds);
+}
+
+const idsIn = weakMapMemoize(findIds);
+
 export function selectSavedAt(
   { shelves, api: { queries } }: AppState,
   data: unknown,
@@ -112,6 +124,11 @@ export function selectSavedAt(
   );
   const own = data !== undefined && inUse.find(({ key }) => queries[key]?.data === data);
   if (own) return own.savedAt;
+
+  // A product or order that was only seen in a list is as old as that list.
+  const id = (data as { id?: string } | undefined)?.id;
+  const lists = id ? allSaved(shelves).filter((reply) => idsIn(reply.data).includes(id)) : [];
+  if (lists.length > 0) return Math.max(...lists.map(({ savedAt }) => savedAt));
   return inUse.length > 0 ? Math.min(...inUse.map(({ savedAt }) => savedAt)) : null;
 }
 

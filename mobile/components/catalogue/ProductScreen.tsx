@@ -72,7 +72,7 @@ function ProductPage({ saved, others, query }: PageProps): ReactNode {
       body="flush"
       title={local(categoryLabels[card.category])}
       actions={<CartButton />}
-      query={query}
+      query={{ ...query, currentData: saved }}
       footer={<BuyBar key={card.id} product={card} />}
     >
       <Gallery key={card.id} square paths={pictures} label={local(card.name)} />

@@ -5,20 +5,24 @@ import { useDates } from '@/hooks/useDates';
 import { useLocale } from '@/hooks/useLocale';
 import { useSavedAt } from '@/hooks/useSavedAt';
 import { Icon } from './Icon';
+import type { Query } from './query';
 import { Row } from './Row';
 import { Text } from './Text';
 
-export function OfflineBar({ data }: { data: unknown }): ReactNode {
+export function OfflineBar({ query }: { query?: Query }): ReactNode {
   const { t } = useLocale();
   const { ago } = useDates();
-  const savedAt = useSavedAt(data);
+  const savedAt = useSavedAt(query?.currentData);
+  const isBlank = query && query.currentData === undefined;
   return (
     <Row role="status" aria-live="polite" wrap style={styles.bar}>
       <Icon name="cloud-offline-outline" size={16} color="orange" />
       <Text variant="label" color="orange">
         {t('common.offline.bar')}
       </Text>
-      {savedAt && <Text color="orange">{t('common.offline.age', { ago: ago(+savedAt) })}</Text>}
+      {savedAt && !isBlank && (
+        <Text color="orange">{t('common.offline.age', { ago: ago(+savedAt) })}</Text>
+      )}
     </Row>
   );
 }

@@ -53,7 +53,7 @@ export function Screen({
           <View style={column}>
             {title !== undefined && <PageHeader title={title} back={!isTab} actions={actions} />}
             {header}
-            {!isOnline && <OfflineBar data={query?.currentData} />}
+            {!isOnline && <OfflineBar query={query} />}
           </View>
           {body === 'fixed' ? (
             <View style={[column, styles.fill]}>{children}</View>
