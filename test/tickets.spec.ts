@@ -3,6 +3,7 @@ import { expect, test } from './support/journey';
 import { deliveredOrder } from './support/orders';
 import { newPerson } from './support/people';
 import { newProduct } from './support/products';
+import { askToRent, newListing } from './support/rentals';
 
 test('a farmer reports damaged goods, and staff reply and settle it with a cash refund', async ({
   app,
@@ -65,6 +66,42 @@ test('a farmer reports damaged goods, and staff reply and settle it with a cash 
     await expect(page.getByText(text).filter({ visible: true })).toBeVisible();
   }
   await app.checkScreen('ticket-closed');
+});
+
+test('a complaint about a rental survives a lost signal, and staff see which language to answer in', async ({
+  app,
+  page,
+  server,
+  anotherPhone,
+}) => {
+  const buyer = await app.signIn(await newPerson(server));
+  const desk = await anotherPhone({ viewport: { width: 1280, height: 800 } });
+  const rental = await askToRent(server, buyer, await newListing(await desk.signIn('staff')));
+  const words = 'ट्रैक्टर का जवाब अभी तक नहीं आया';
+  await app.setLanguage('hi');
+  await app.open(`/rentals/${rental.id}`);
+  await page.getByRole('button', { name: 'शिकायत करें' }).click();
+  await page.getByRole('checkbox', { name: 'देर हुई' }).click();
+  await page.getByRole('textbox').fill(words);
+
+  const send = page.getByRole('button', { name: 'शिकायत भेजें' });
+  await app.setOffline(true);
+  await expect(send).toBeDisabled();
+  await app.checkScreen('ticket-report-offline-hi');
+  await app.setOffline(false);
+  await send.click();
+  await expect(page.getByText(/तक जवाब देंगे/)).toBeVisible();
+
+  await desk.open('/staff/tickets');
+  const card = desk.page.getByRole('button', { name: `Rental ${rental.number}` });
+  await expect(card).toBeVisible();
+  await desk.checkScreen('ticket-queue-desk');
+  await card.click();
+  await expect(desk.page.getByText(words)).toBeVisible();
+  await desk.page.getByRole('button', { name: 'Settle and close' }).click();
+  await expect(desk.page.getByText('They use the app in Hindi.')).toBeVisible();
+  await expect(desk.page.getByText('Rent is paid to the supplier')).toBeVisible();
+  await desk.checkScreen('ticket-close-desk');
 });
 
 test('a farmer reads a settled complaint in Hindi', async ({ app, page }) => {

@@ -4,6 +4,7 @@ import { pageOf, PageQuery } from '../api/paging';
 import { route } from '../api/route';
 import { Contact } from '../orders/api';
 import { MAX_REFERENCE_LENGTH, Refund } from '../payments/api';
+import { Language } from '../values/language';
 
 export const problemKinds = ['wrong', 'damaged', 'expired', 'late', 'other'] as const;
 
@@ -59,6 +60,8 @@ export const StaffTicket = Ticket.extend({
   /** Nothing for a rental, which is paid to its supplier. */
   refundablePaise: z.number(),
   isPaidInCash: z.boolean(),
+  /** The one in which the buyer uses the app. */
+  language: Language,
 });
 export type StaffTicket = z.output<typeof StaffTicket>;
 

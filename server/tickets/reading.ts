@@ -12,8 +12,8 @@ import { found } from '../platform/refusal';
 import { rentals } from '../rentals/tables';
 import { aboutId, isWaiting, ticketReplies, type TicketRow, tickets } from './tables';
 
-type Summary = TicketRow & z.input<typeof TicketSummary>;
-type WholeTicket = z.input<typeof Ticket>;
+type Summary = TicketRow & z.input<typeof TicketSummary> & Pick<StaffTicket, 'language'>;
+type WholeTicket = Summary & z.input<typeof Ticket>;
 
 export function isPastDeadline(now: Date): SQL {
   const { status, acknowledgeBy, resolveBy } = tickets;
@@ -31,6 +31,7 @@ async function summaries(
     .select({
       ticket: tickets,
       buyer: { name: users.name, phone: users.phone },
+      language: users.language,
       about: { id: aboutId, number: sql<string>`coalesce(${orders.number}, ${rentals.number})` },
     })
     .from(tickets)
@@ -40,9 +41,9 @@ async function summaries(
     .where(which)
     .orderBy(order)
     .limit(limit);
-  return rows.map(({ ticket, buyer, about }) => ({
+  return rows.map(({ ticket, about, ...person }) => ({
     ...ticket,
-    buyer,
+    ...person,
     about: { ...about, kind: ticket.orderId ? 'order' : 'rental' },
   }));
 }

@@ -16,7 +16,7 @@ interface Props {
   onClose: () => void;
 }
 
-export function ReplySheet({ ticket: { id }, onClose }: Props): ReactNode {
+export function ReplySheet({ ticket: { id, language }, onClose }: Props): ReactNode {
   const { t } = useLocale();
   const [reply] = useReplyToTicketMutation();
   const form = useZodForm(TicketReply, { text: '' });
@@ -33,7 +33,7 @@ export function ReplySheet({ ticket: { id }, onClose }: Props): ReactNode {
         control={form.control}
         name="text"
         label={t('tickets.desk.text')}
-        hint={t('tickets.desk.staysOpen')}
+        hint={`${t(`tickets.desk.reads.${language}`)} ${t('tickets.desk.staysOpen')}`}
         multiline
       />
     </EditorSheet>
@@ -43,7 +43,7 @@ export function ReplySheet({ ticket: { id }, onClose }: Props): ReactNode {
 export function CloseSheet({ ticket, onClose }: Props): ReactNode {
   const { t } = useLocale();
   const [closeTicket] = useCloseTicketMutation();
-  const { id, about, refundablePaise, isPaidInCash } = ticket;
+  const { id, about, refundablePaise, isPaidInCash, language } = ticket;
   const form = useZodForm(
     TicketClosing.extend({ refundPaise: Paise.max(refundablePaise).nullable() }).refine(
       ({ refundPaise, reference }) => !(isPaidInCash && refundPaise) || reference,
@@ -67,7 +67,13 @@ export function CloseSheet({ ticket, onClose }: Props): ReactNode {
       onSave={(body) => closeTicket({ params: { id }, body }).unwrap()}
       onClose={onClose}
     >
-      <TextField control={control} name="text" label={t('tickets.desk.text')} multiline />
+      <TextField
+        control={control}
+        name="text"
+        label={t('tickets.desk.text')}
+        hint={t(`tickets.desk.reads.${language}`)}
+        multiline
+      />
       {refundablePaise === 0 ? (
         <Notice tone="grey" text={t(`tickets.desk.nothingToRefund.${about.kind}`)} />
       ) : (
