@@ -18,7 +18,7 @@ export const account = strings({
     rows: {
       staff: { title: 'Staff section', hint: 'Orders, products and the shop' },
       courier: { title: 'My deliveries', hint: 'Parcels assigned to you' },
-      orders: { title: 'My orders', hint: 'Track, cancel or buy again' },
+      orders: { title: 'My orders', hint: 'Track, cancel or get a bill' },
       rentals: { title: 'My rentals', hint: 'Equipment you asked for' },
       uic: { title: 'UIC recharge', hint: 'Balance and past recharges' },
       inbox: { title: 'Inbox', hint: 'News of your orders and rentals' },
@@ -58,7 +58,7 @@ export const account = strings({
     rows: {
       staff: { title: 'स्टाफ़ सेक्शन', hint: 'ऑर्डर, सामान और दुकान' },
       courier: { title: 'मेरी डिलीवरी', hint: 'आपको सौंपे गए पार्सल' },
-      orders: { title: 'मेरे ऑर्डर', hint: 'देखें, रद्द करें या फिर मँगाएँ' },
+      orders: { title: 'मेरे ऑर्डर', hint: 'देखें, रद्द करें या बिल लें' },
       rentals: { title: 'मेरी बुकिंग', hint: 'किराए पर माँगी गई मशीनें' },
       uic: { title: 'UIC रिचार्ज', hint: 'बैलेंस और पिछले रिचार्ज' },
       inbox: { title: 'संदेश', hint: 'आपके ऑर्डर और बुकिंग की खबर' },

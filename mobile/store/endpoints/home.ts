@@ -4,7 +4,7 @@ import { api, read } from '../api';
 // Asked for without the token, so that the copy which outlives a sign-out is never a buyer's.
 const asGuest = { ...homeRoutes.home, access: 'public' } as const;
 
-export const { useGuestHomeQuery, useMyHomeQuery } = api.injectEndpoints({
+const homeApi = api.injectEndpoints({
   endpoints: (build) => ({
     guestHome: read(build, asGuest, {
       providesTags: ['Catalogue', 'Offers'],
@@ -16,3 +16,7 @@ export const { useGuestHomeQuery, useMyHomeQuery } = api.injectEndpoints({
     }),
   }),
 });
+
+export const selectMyHome = homeApi.endpoints.myHome.select();
+
+export const { useGuestHomeQuery, useMyHomeQuery } = homeApi;

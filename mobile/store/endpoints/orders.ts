@@ -2,6 +2,8 @@ import { attemptRoutes } from '@halbeej/core/cart/attempts';
 import { orderRoutes } from '@halbeej/core/orders/api';
 import { api, read, readPages, write } from '../api';
 
+export const tenAtATime = { query: { limit: 10 } };
+
 export const ordersApi = api.injectEndpoints({
   endpoints: (build) => ({
     orders: readPages(build, orderRoutes.list, {
