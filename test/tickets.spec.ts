@@ -55,13 +55,12 @@ test('a farmer reports damaged goods, and staff reply and settle it with a cash 
   await expect(desk.getByText('Refund of ₹150')).toBeVisible();
 
   await page.goBack();
-  await expect(page.getByRole('button', { name: number })).toContainText('Closed');
-  await page.getByRole('button', { name: number }).click();
+  await page.getByRole('button', { name: new RegExp(`${number}.*Closed.*Damaged`) }).click();
   for (const text of [
     'Please keep the packet.',
     'We have paid it back.',
     'Refund of ₹150',
-    'UTR 4471',
+    'Reference: UTR 4471',
   ]) {
     await expect(page.getByText(text).filter({ visible: true })).toBeVisible();
   }
