@@ -8,7 +8,13 @@ const Numbered = z.object({ id: z.string(), number: z.string() });
 const Blocker = z.discriminatedUnion('kind', [
   Numbered.extend({ kind: z.enum(['parcel_on_road', 'payment_pending']) }),
   z.object({
-    kind: z.enum(['machine_in_use', 'recharge_pending', 'parcels_to_deliver', 'cash_in_hand']),
+    kind: z.enum([
+      'machine_in_use',
+      'recharge_pending',
+      'parcels_to_deliver',
+      'cash_in_hand',
+      'last_staff',
+    ]),
   }),
 ]);
 export type Blocker = z.output<typeof Blocker>;

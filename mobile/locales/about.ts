@@ -15,7 +15,7 @@ export const about = strings({
     recipients: {
       staff: {
         who: 'Our staff',
-        what: 'Your name, number, addresses, orders, rentals, recharges and complaints. Your farm profile only chooses what Home shows you.',
+        what: 'Your name, number, addresses, orders, rentals, recharges and complaints. Your farm profile only chooses what the app shows you first.',
       },
       courier: {
         who: 'The courier',
@@ -63,7 +63,7 @@ export const about = strings({
     recipients: {
       staff: {
         who: 'हमारा स्टाफ़',
-        what: 'आपका नाम, नंबर, पते, ऑर्डर, बुकिंग, रिचार्ज और शिकायतें। खेत की जानकारी से बस यह तय होता है कि होम पर क्या दिखे।',
+        what: 'आपका नाम, नंबर, पते, ऑर्डर, बुकिंग, रिचार्ज और शिकायतें। खेत की जानकारी से बस यह तय होता है कि आपको पहले क्या दिखे।',
       },
       courier: {
         who: 'डिलीवरी करने वाला',

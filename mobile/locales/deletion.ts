@@ -31,6 +31,7 @@ export const deletion = strings({
       parcels_to_deliver:
         'You have parcels to deliver. Deliver them, or ask staff to reassign them.',
       cash_in_hand: 'You hold cash from deliveries. Hand it in at the shop first.',
+      last_staff: 'Yours is the only staff account. Make someone else staff first.',
     },
     ends: {
       title: 'If you delete it now',
@@ -76,6 +77,7 @@ export const deletion = strings({
       recharge_pending: 'एक UIC रिचार्ज अभी अधूरा है। उसके पूरा होने पर यहाँ आएँ।',
       parcels_to_deliver: 'आपको कुछ पार्सल पहुँचाने हैं। उन्हें पहुँचाएँ, या स्टाफ़ से किसी और को दिलवाएँ।',
       cash_in_hand: 'डिलीवरी का कैश आपके पास है। पहले उसे दुकान में जमा करें।',
+      last_staff: 'दुकान का अकेला स्टाफ़ खाता आपका है। पहले किसी और को स्टाफ़ बनाएँ।',
     },
     ends: {
       title: 'अभी खाता मिटाने पर',

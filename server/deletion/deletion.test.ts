@@ -290,6 +290,7 @@ test('a courier leaves only after delivering their parcels and handing in the ca
 
 test('the last staff account cannot be deleted', async () => {
   await (await newPerson(server, 'staff')).delete('/me');
+  expect((await staff.get('/me/deletion')).blockers).toEqual([{ kind: 'last_staff' }]);
   expect((await staff.try.delete('/me')).code).toBe('last_staff');
 });
 

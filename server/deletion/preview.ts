@@ -7,6 +7,7 @@ import { type OrderRow, orders } from '../orders/tables';
 import { refunds } from '../payments/tables';
 import type { Db } from '../platform/database';
 import { openRentalsOf } from '../rentals/leaving';
+import { isLastStaff } from '../team/roles';
 import { isWaiting, tickets } from '../tickets/tables';
 import { recharges } from '../uic/tables';
 
@@ -35,6 +36,7 @@ export async function findBlockers(db: Db, userId: string): Promise<Blocker[]> {
   if (await db.$count(orders, isCarried)) blockers.push({ kind: 'parcels_to_deliver' });
   const isInHand = and(eq(cashCollections.courierId, userId), isNull(cashCollections.handedInAt));
   if (await db.$count(cashCollections, isInHand)) blockers.push({ kind: 'cash_in_hand' });
+  if (await isLastStaff(db, userId)) blockers.push({ kind: 'last_staff' });
   return blockers;
 }
 

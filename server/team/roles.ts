@@ -21,8 +21,12 @@ export function listTeam(db: Db): Promise<Member[]> {
  */
 export async function keepLastStaff(tx: Tx, userId: string): Promise<void> {
   await takeTurn(tx);
-  const staff = await tx.select().from(users).where(eq(users.role, 'staff')).limit(2);
-  if (staff.length === 1 && staff[0]?.id === userId) throw new Refusal('last_staff');
+  if (await isLastStaff(tx, userId)) throw new Refusal('last_staff');
+}
+
+export async function isLastStaff(db: Db, userId: string): Promise<boolean> {
+  const staff = await db.select().from(users).where(eq(users.role, 'staff')).limit(2);
+  return staff.length === 1 && staff[0]?.id === userId;
 }
 
 async function takeTurn(tx: Tx): Promise<void> {

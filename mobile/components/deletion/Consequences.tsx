@@ -22,6 +22,8 @@ function pageOf(blocker: Blocker): Href {
     case 'parcels_to_deliver':
     case 'cash_in_hand':
       return '/courier';
+    case 'last_staff':
+      return '/staff/team';
   }
 }
 
