@@ -32,6 +32,28 @@ test('hours later with no signal, an order seen only on Home opens with its deli
   await expect(page.getByText(deliveryOtp, { exact: true })).toBeHidden();
 });
 
+test('with no signal, a delivery code that was replaced is not shown', async ({
+  app,
+  page,
+  server,
+}) => {
+  const [buyer, staff] = [await newPerson(server), await newPerson(server, 'staff')];
+  const order = await placeOrder(buyer, [await newProduct(server)]);
+  const first = await advanceOrder(buyer, staff, order, 'out_for_delivery');
+  await app.signIn(buyer);
+  await app.open(`/orders/${order.id}`);
+  await expect(page.getByText(first.deliveryOtp, { exact: true })).toBeVisible();
+
+  await app.open('/account');
+  await staff.post(`/staff/orders/${order.id}/code`);
+  const { deliveryOtp } = await buyer.get(`/orders/${order.id}`);
+  await app.open('/orders');
+  await expect(page.getByText(`Delivery code: ${deliveryOtp}`)).toBeVisible();
+  await app.setOffline(true);
+  await page.getByText(`Delivery code: ${deliveryOtp}`).click();
+  await expect(page.getByText(deliveryOtp, { exact: true })).toBeVisible();
+});
+
 test('with no signal, the saved cart drops the price of a deal that has ended', async ({
   app,
   page,

@@ -4,6 +4,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { PagedQuery, Query } from '@/components/ui/query';
 import { useFreshOnFocus } from '@/hooks/useFreshOnFocus';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { useSavedAt } from '@/hooks/useSavedAt';
 import { useAppSelector } from '@/hooks/useStore';
 import {
   ordersApi,
@@ -26,10 +27,16 @@ export function useLiveOrder(id: string): Query<Order> {
   const query = useFreshOnFocus(
     useOrderQuery({ params: { id } }, { pollingInterval, skipPollingIfUnfocused: true }),
   );
+  const isOnline = useIsOnline();
   // After a restart with no signal, this brings in the list that the phone has saved.
-  useOrdersInfiniteQuery(tenAtATime, { skip: useIsOnline() });
-  const pages = useAppSelector((state) => selectList(state).data?.pages);
-  const listed = pages?.flatMap((page) => page.items).find((order) => order.id === id);
-  const isListAhead = listed && listed.events.length > (query.currentData?.events.length ?? 0);
+  useOrdersInfiniteQuery(tenAtATime, { skip: isOnline });
+  const list = useAppSelector((state) => selectList(state).data);
+  const listed = list?.pages.flatMap((page) => page.items).find((order) => order.id === id);
+  const isListNewer = Number(useSavedAt(list)) > Number(useSavedAt(query.currentData));
+  if (!listed) return query;
+
+  const lead = listed.events.length - (query.currentData?.events.length ?? 0);
+  // A new delivery code adds no event.
+  const isListAhead = lead > 0 || (lead === 0 && !isOnline && isListNewer);
   return isListAhead ? { ...query, currentData: listed } : query;
 }
