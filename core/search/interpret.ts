@@ -1,4 +1,5 @@
 import { Category, categoryLabels } from '../catalogue/categories';
+import type { Crop } from '../values/farming';
 import type { Correction } from './api';
 import { meaningsOf } from './meanings';
 import type { QueryWord } from './query';
@@ -67,9 +68,15 @@ function asCategory(reading: Reading): Reading[] {
     .map(({ category }) => ({ terms: [tag('category', category)], cost: costs.inCategory }));
 }
 
+function cropsNamed({ word, corrections }: WordMatch): Crop[] {
+  return [word, ...corrections.map(({ used }) => toWord(used))]
+    .flatMap(meaningsOf)
+    .flatMap(({ crop }) => crop ?? []);
+}
+
 /** In "gehu ki dawai" the crop says what the product is for, so one that suits wheat will do. */
 export function conditionOf(matches: WordMatch[]): Condition {
-  const crops = matches.map(({ word }) => meaningsOf(word).flatMap(({ crop }) => crop ?? []));
+  const crops = matches.map(cropsNamed);
   const namesMoreThanCrops = crops.some((named) => named.length === 0);
   return matches.map(({ readings }, at) => [
     ...readings,

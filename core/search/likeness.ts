@@ -71,7 +71,7 @@ const SHORTEST_GUESS = 4;
 export function guessCost(typed: Word, word: Word): number | null {
   if (typed.text.length < SHORTEST_GUESS || areOtherChemicals(typed, word)) return null;
   if (typed.sounds.length === 0 || word.sounds.length === 0) return null;
-  const slipped = [word.text, word.base, word.roman].findIndex((it) => isOneSlip(typed.text, it));
+  const slipped = word.spellings.findIndex((it) => isOneSlip(typed.text, it));
   if (slipped >= 0) return slipped;
   if (!typed.isDevanagari && !word.isDevanagari) return distanceByEar(typed, word);
   if (typed.isDevanagari && sharesLongSkeleton(typed, word)) return SLIP;

@@ -117,8 +117,19 @@ const toPlain: Rewrite[] = [
 
 const romanLetters: Record<string, string> = { E: 'ai', Y: 'ai', C: 'ch', S: 'sh', H: 'h' };
 
-export function inRoman(sound: string): string {
-  return rewrite(sound, toPlain).replace(/[EYCSH]/g, (letter) => romanLetters[letter] ?? letter);
+const toFuller: [inWord: RegExp, Rewrite][] = [
+  [/ी./, [/i(?=.)/, 'ee']],
+  [/ू/, [/u/, 'oo']],
+  [/व/, [/v/, 'w']],
+  [/ं$/, [/$/, 'n']],
+];
+
+/** The two ways in which a Devanagari word is most often typed: bij and beej, sarso and sarson. */
+export function inRoman(word: string): string[] {
+  const sound = rewrite(readDevanagari(word), toPlain);
+  const short = sound.replace(/[EYCSH]/g, (letter) => romanLetters[letter] ?? letter);
+  const rules = toFuller.filter(([inWord]) => inWord.test(word)).map(([, rule]) => rule);
+  return [short, rewrite(short, rules)];
 }
 
 /** A sound without the distinctions that spellings disagree on. */

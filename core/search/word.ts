@@ -7,8 +7,8 @@ export interface Word {
   text: string;
   /** The singular, or the initials that the word spells out. */
   base: string;
-  /** How it is most often typed in Roman letters. */
-  roman: string;
+  /** The ways to type it that a finger may slip from, the likeliest first. */
+  spellings: string[];
   isDevanagari: boolean;
   chemicalKind: number | null;
   /** Empty for a number, which only ever matches itself. */
@@ -41,7 +41,7 @@ function analyse(text: string): Word {
   return {
     text,
     base,
-    roman: isDevanagari(text) ? inRoman(sound) : text,
+    spellings: [text, base, ...(isDevanagari(text) ? inRoman(text) : [])],
     isDevanagari: isDevanagari(text),
     chemicalKind: chemicalKind(singular),
     sounds,
@@ -83,10 +83,12 @@ function withOneLeftOut(key: string, shortest: number): string[] {
 }
 
 /** Words that are one slip apart share one of these. */
-export function slipKeys({ text, base, roman, sounds }: Word): string[] {
-  const spellings = sounds.length > 0 ? unique([text, base, roman]) : [];
+export function slipKeys({ spellings, sounds }: Word): string[] {
+  if (sounds.length === 0) return [];
   return unique([
-    ...spellings.flatMap((spelling) => withOneLeftOut(spelling, 3)).map((key) => `-${key}`),
+    ...unique(spellings)
+      .flatMap((spelling) => withOneLeftOut(spelling, 3))
+      .map((key) => `-${key}`),
     ...sounds.flatMap((sound) => withOneLeftOut(outline(sound), 4)).map((key) => `?${key}`),
   ]);
 }

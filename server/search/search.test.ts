@@ -109,6 +109,16 @@ test('the reply says which word was corrected', async () => {
   expect(corrections).toEqual([{ typed: 'tomoto', used: 'tomato' }]);
 });
 
+test.each([
+  ['wheta fertilizer', 'urea'],
+  ['gegu ki dawai', 'weedkiller'],
+  ['gehu ki dawao', 'weedkiller'],
+  ['tamatar beeh', 'tomato'],
+])('%s is corrected, and finds %s', async (query, key) => {
+  expect(await found(query)).toEqual([key]);
+  expect((await server.guest.get(url(query))).corrections).toHaveLength(1);
+});
+
 test.each(Sort.options)('a guess never joins a real match, sorted by %s', async (sort) => {
   expect(await found('tiller', { sort })).toEqual(['tiller']);
   expect(await found('tiller', { sort, maxPricePaise: 100 })).toEqual([]);
