@@ -142,3 +142,20 @@ test('offline, the products saved on the phone are searched in any script', asyn
   await app.setOffline(false);
   await expect(card(page, 'यूरिया')).toBeVisible();
 });
+
+test('on a slow link, saved matches show until the server answers', async ({ app, page }) => {
+  await app.open('/category/tissue_culture');
+  await expect(card(page, 'Potato plants')).toBeVisible();
+  let answer = () => {};
+  const answered = new Promise<void>((resolve) => (answer = resolve));
+  await page.route(/\/products\?.*query=/, (route) => answered.then(() => route.continue()));
+  await button(page, /^Search seed/).click();
+
+  await page.getByRole('searchbox').fill('aloo');
+  const notice = page.getByText('Only the products saved on this phone');
+  await expect(notice).toBeVisible();
+  await expect(card(page, 'Potato plants')).toBeVisible();
+  answer();
+  await expect(notice).toBeHidden();
+  await expect(card(page, 'Potato plants')).toBeVisible();
+});

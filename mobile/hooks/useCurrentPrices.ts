@@ -4,9 +4,10 @@ import { useHasEnded } from './useHasEnded';
 /** A saved card can outlive its offer. This takes from each of these cards what has ended since. */
 export function useCurrentPrices(cards: ProductCard[]): (card: ProductCard) => ProductCard {
   const hasEnded = useHasEnded(cards.flatMap((card) => [card.offerEndsAt, card.dealEndsAt]));
-  return (card) => ({
-    ...card,
-    ...(hasEnded(card.offerEndsAt) && { salePricePaise: card.pricePaise, offerEndsAt: null }),
-    ...(hasEnded(card.dealEndsAt) && { dealEndsAt: null }),
-  });
+  // An unchanged card stays the same object, by which search remembers its words.
+  return (saved) => {
+    const card = hasEnded(saved.dealEndsAt) ? { ...saved, dealEndsAt: null } : saved;
+    if (!hasEnded(card.offerEndsAt)) return card;
+    return { ...card, salePricePaise: card.pricePaise, offerEndsAt: null };
+  };
 }
