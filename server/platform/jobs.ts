@@ -12,18 +12,29 @@ export type Job =
   /** Runs on a crontab schedule, in UTC, on one server at a time. */
   | { name: string; schedule: string; run(shop: Shop): Promise<void> };
 
+interface Timing {
+  delayMs?: unknown;
+  /** Goes after every other job that is due, so that a pile of its kind holds none of them up. */
+  canWait?: boolean;
+}
+
 /** The call that queues a job, for use inside a larger statement. */
-export function addJob(name: unknown, id: unknown, delayMs: unknown = 0): SQL {
+export function addJob(name: unknown, id: unknown, { delayMs = 0, canWait }: Timing = {}): SQL {
   return sql`graphile_worker.add_job(
     ${name}::text,
     json_build_object('id', ${id}::text),
-    run_at => now() + ${delayMs}::float8 * interval '1 millisecond')`;
+    run_at => now() + ${delayMs}::float8 * interval '1 millisecond',
+    priority => ${canWait ? 1 : 0}::int)`;
 }
 
 const queueJob = prepared((db) =>
   db
     .select({ id: sql`id` })
-    .from(addJob(sql.placeholder('name'), sql.placeholder('id'), sql.placeholder('delayMs')))
+    .from(
+      addJob(sql.placeholder('name'), sql.placeholder('id'), {
+        delayMs: sql.placeholder('delayMs'),
+      }),
+    )
     .prepare('queue_job'),
 );
 
