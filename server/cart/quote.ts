@@ -1,30 +1,23 @@
 import type { CartItem, CouponProblem, PricedCart } from '@halbeej/core/cart/api';
 import { priceCart, type WantedLine } from '@halbeej/core/cart/pricing';
-import { and, eq, type SQL, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { cardColumns, pricedAt, unitsForSale } from '../catalogue/cards';
 import { products } from '../catalogue/tables';
 import { couponPct } from '../offers/live';
 import { offers, shelfPrices } from '../offers/tables';
 import { orderLines, orders } from '../orders/tables';
-import { type Db, only, prepared } from '../platform/database';
+import { type Db, only, prepared, unseen } from '../platform/database';
+import { oneRow } from '../platform/json';
 import { Refusal } from '../platform/refusal';
 import { stockLevels } from '../stock/tables';
 import { carts } from './tables';
 
-/**
- * A value that the planner cannot see. Knowing that a cart is short or has no coupon, PostgreSQL
- * would think it worth planning this whole query afresh for every call.
- */
-function opaque(name: string, type: string): SQL {
-  return sql`(select ${sql.placeholder(name)}::${sql.raw(type)})::${sql.raw(type)}`;
-}
-
-const buyer = opaque('userId', 'uuid');
+const buyer = unseen('userId', 'uuid');
 const now = sql.placeholder('now');
-const code = opaque('couponCode', 'text');
-const productIds = opaque('productIds', 'uuid[]');
-const forgivesOpenPayment = opaque('forgivesOpenPayment', 'boolean');
+const code = unseen('couponCode', 'text');
+const productIds = unseen('productIds', 'uuid[]');
+const forgivesOpenPayment = unseen('forgivesOpenPayment', 'boolean');
 const coupon = alias(offers, 'coupon');
 
 const couponUsedUp = sql<boolean>`${coupon.usesPerBuyer} is not null and ${coupon.usesPerBuyer} <= (
@@ -64,7 +57,7 @@ const facts = prepared((db) =>
       isSaved: sql<boolean | null>`${carts.items} @>
         jsonb_build_array(jsonb_build_object('productId', ${products.id}))`,
     })
-    .from(sql`(select) as one_row`)
+    .from(oneRow)
     .leftJoin(carts, eq(carts.userId, buyer))
     .leftJoin(coupon, eq(coupon.couponCode, code))
     .leftJoin(products, sql`${products.id} = any(${productIds})`)

@@ -1,10 +1,10 @@
 import type { ProductCard } from '@halbeej/core/catalogue/card';
 import { eq, type SQL, sql } from 'drizzle-orm';
-import type { PgSelect } from 'drizzle-orm/pg-core';
 import type * as z from 'zod';
 import type { Now } from '../offers/live';
 import { shelfPrices } from '../offers/tables';
-import type { Db } from '../platform/database';
+import { type Db, only, prepared } from '../platform/database';
+import { jsonRows, oneRow } from '../platform/json';
 import { stockLevels } from '../stock/tables';
 import { products } from './tables';
 
@@ -43,19 +43,16 @@ export function itsPriceAt(now: Now): SQL {
 
 export const itsStock = eq(stockLevels.productId, products.id);
 
-type CardQuery = PgSelect<
-  'products',
-  typeof cardColumns,
-  'partial',
-  Record<'products' | 'shelf_prices' | 'stock_levels', 'not-null'>
->;
+/** What the cards of all active products are selected from. */
+export function onSaleAt(now: Now): SQL {
+  return sql`${products} join ${shelfPrices} on ${itsPriceAt(now)} join ${stockLevels} on ${itsStock}`;
+}
 
-/** The cards of all active products, for the caller to filter, order and limit. */
-export function selectCards(db: Db, now: Now): CardQuery {
-  return db
-    .select(cardColumns)
-    .from(products)
-    .innerJoin(shelfPrices, itsPriceAt(now))
-    .innerJoin(stockLevels, itsStock)
-    .$dynamic();
+export type CardQuery = (db: Db, values: Record<string, unknown>) => Promise<CardRow[]>;
+
+/** Prepares `select <cards> from <rest>`. */
+export function cardQuery(name: string, rest: SQL): CardQuery {
+  const cards = jsonRows(cardColumns, rest);
+  const query = prepared((db) => db.select({ cards }).from(oneRow).prepare(name));
+  return async (db, values) => only(await query(db).execute(values)).cards;
 }

@@ -11,6 +11,7 @@ import { orders } from '../orders/tables';
 import { zones } from '../places/tables';
 import { isOneOf } from '../platform/columns';
 import { type Db, only, prepared } from '../platform/database';
+import { oneRow } from '../platform/json';
 import { readSettings } from '../settings/settings';
 import { countAttention } from './attention';
 import { readSales } from './sales';
@@ -22,7 +23,7 @@ const whatExists = prepared((db) =>
       zones: sql<boolean>`exists (select from ${zones})`,
       courier: sql<boolean>`exists (select from ${users} where ${users.role} = 'courier')`,
     })
-    .from(sql`(select) as once`)
+    .from(oneRow)
     .prepare('what_exists'),
 );
 

@@ -3,6 +3,7 @@ import { istDate } from '@halbeej/core/values/time';
 import { type SQL, sql } from 'drizzle-orm';
 import { type Db, only, prepared } from '../platform/database';
 import type { Job } from '../platform/jobs';
+import { oneRow } from '../platform/json';
 import type { Shop } from '../shop';
 import { salesTally } from './tables';
 
@@ -27,7 +28,7 @@ function salesBy(unit: 'day' | 'month', count: number): SQL<Sales[]> {
 const recentSales = prepared((db) =>
   db
     .select({ days: salesBy('day', 30), months: salesBy('month', 12) })
-    .from(sql`(select) as once`)
+    .from(oneRow)
     .prepare('recent_sales'),
 );
 

@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { hash, randomUUID } from 'node:crypto';
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import etag from '@fastify/etag';
@@ -7,11 +7,18 @@ import swagger from '@fastify/swagger';
 import { MINUTE } from '@halbeej/core/values/time';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
-import type * as z from 'zod';
+import * as z from 'zod';
 import { Refusal } from '../platform/refusal';
 import { sendError } from './errors';
 import { allowEmptyBody, forgivingValidator } from './plainRequests';
 import { RequestLog } from './requestLog';
+
+/** Parsing drops every field that the contract does not name, so a spare column cannot leak. */
+function serializerFor(schema: z.ZodType): (reply: unknown) => string {
+  // Compiled on first use, since compiling every route's would slow the start.
+  let compiled: z.ZodType | undefined;
+  return (reply) => JSON.stringify((compiled ??= z.compile(schema)).parse(reply));
+}
 
 /** Fastify with everything that does not depend on a subject. */
 export async function createHttpApp(
@@ -32,12 +39,7 @@ export async function createHttpApp(
 
   app.addHook('onRequest', allowEmptyBody);
   app.setValidatorCompiler(forgivingValidator);
-  // Parsing drops every field that the contract does not name, so a spare column cannot leak.
-  app.setSerializerCompiler<z.ZodType>(
-    ({ schema }) =>
-      (reply) =>
-        JSON.stringify(schema.parse(reply)),
-  );
+  app.setSerializerCompiler<z.ZodType>(({ schema }) => serializerFor(schema));
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(() => {
     throw new Refusal('not_found');
@@ -54,8 +56,13 @@ export async function createHttpApp(
     exposedHeaders: ['date', 'etag', 'content-disposition'],
     maxAge: 86_400,
   });
-  await app.register(etag, { weak: true });
-  await app.register(compress, { globalDecompression: false });
+  // Encoded once here, and not again for its tag, its length and the socket.
+  app.addHook('onSend', (_request, _reply, payload, done) => {
+    done(null, typeof payload === 'string' ? Buffer.from(payload) : payload);
+  });
+  await app.register(etag, { weak: true, hashFn: (payload) => hash('sha1', payload, 'base64') });
+  // Up to this size, setting up a stream costs more than compressing on the spot.
+  await app.register(compress, { globalDecompression: false, syncThreshold: 32 * 1024 });
   await app.register(multipart);
   await app.register(swagger, {
     openapi: {

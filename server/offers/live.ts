@@ -1,7 +1,7 @@
 import { eq, type Placeholder, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { offers } from './tables';
 
-export type Now = Date | Placeholder;
+export type Now = Date | Placeholder | SQL;
 
 export function isLive(now: Now): SQL {
   return sql`(${offers.startsAt} <= ${now} and ${offers.endsAt} > ${now})`;

@@ -4,13 +4,13 @@ import { nextIstMidnight } from '@halbeej/core/values/time';
 import { and, desc, eq, getTableColumns, gt, lt, lte, type SQL, sql } from 'drizzle-orm';
 import { MAX as LAST_ID } from 'uuid';
 import type * as z from 'zod';
-import { type CardRow, selectCards } from '../catalogue/cards';
+import { cardQuery, type CardRow, onSaleAt, pricedAt } from '../catalogue/cards';
 import { products } from '../catalogue/tables';
-import { type Db, prepared } from '../platform/database';
+import { type Db, prepared, unseen } from '../platform/database';
 import { before, toPage } from '../platform/paging';
 import { found } from '../platform/refusal';
 import { isLive } from './live';
-import { offerProducts, offers, shelfPrices } from './tables';
+import { offerProducts, offers } from './tables';
 
 type OfferRow = z.input<typeof Offer>;
 
@@ -52,43 +52,40 @@ export async function readOffer(db: Db, now: Date, id: string): Promise<OfferRow
   );
 }
 
+const onSale = onSaleAt(sql.placeholder('now'));
+const nextPage = sql`< ${unseen('cursor', 'uuid')} order by 1 desc limit ${unseen('rows', 'int')}`;
+const cardsOf = (ids: SQL): SQL => sql`${onSale} where id = any(array(${ids})) order by id desc`;
+
+const everyProduct = cardQuery(
+  'shop_wide_products',
+  cardsOf(sql`select id from products where active and id ${nextPage}`),
+);
+
+const listedProducts = cardQuery(
+  'listed_products',
+  cardsOf(sql`
+    select product_id from offer_products
+    where offer_id = ${unseen('id', 'uuid')} and (select active from products where id = product_id)
+      and product_id ${nextPage}`),
+);
+
 export async function listOfferProducts(
   db: Db,
   now: Date,
   id: string,
-  { cursor, limit }: PageQuery,
+  { cursor = LAST_ID, limit }: PageQuery,
 ): Promise<Page<CardRow>> {
   const { shopWide } = await readOffer(db, now, id);
-  const listed = db
-    .select({ id: offerProducts.productId })
-    .from(offerProducts)
-    .where(
-      and(
-        eq(offerProducts.offerId, id),
-        before(offerProducts.productId, cursor),
-        sql`(select active from products where id = ${offerProducts.productId})`,
-      ),
-    )
-    .orderBy(desc(offerProducts.productId))
-    .limit(limit + 1);
-  const rows = await selectCards(db, now)
-    .where(shopWide ? before(products.id, cursor) : sql`${products.id} = any(array${listed})`)
-    .orderBy(desc(products.id))
-    .limit(limit + 1);
-  return toPage(rows, limit);
+  const read = shopWide ? everyProduct : listedProducts;
+  return toPage(await read(db, { id, now, cursor, rows: limit + 1 }), limit);
 }
 
-const deals = prepared((db) =>
-  selectCards(db, sql.placeholder('now'))
-    .where(
-      and(
-        sql`${shelfPrices.dealEndsAt} = ${sql.placeholder('midnight')}`,
-        lt(shelfPrices.productId, sql.placeholder('cursor')),
-      ),
-    )
-    .orderBy(desc(shelfPrices.productId))
-    .limit(sql.placeholder('limit'))
-    .prepare('deals'),
+const deals = cardQuery(
+  'deals',
+  cardsOf(sql`
+    select product_id from shelf_prices
+    where deal_ends_at = ${unseen('midnight', 'timestamptz')} and ${pricedAt(sql.placeholder('now'))}
+      and product_id ${nextPage}`),
 );
 
 export async function listDeals(
@@ -97,7 +94,7 @@ export async function listDeals(
   { cursor = LAST_ID, limit }: PageQuery,
 ): Promise<Page<CardRow>> {
   const midnight = nextIstMidnight(now);
-  return toPage(await deals(db).execute({ now, midnight, cursor, limit: limit + 1 }), limit);
+  return toPage(await deals(db, { now, midnight, cursor, rows: limit + 1 }), limit);
 }
 
 const inPhase: Record<OfferPhase, (now: Date) => SQL> = {

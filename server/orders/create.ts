@@ -8,7 +8,7 @@ import { notify } from '../notifications/notify';
 import { openPayment } from '../payments/open';
 import { estimateDelivery } from '../places/estimate';
 import { newId } from '../platform/columns';
-import { only, prepared, type Tx } from '../platform/database';
+import { only, prepared, type Tx, unseen } from '../platform/database';
 import { Refusal } from '../platform/refusal';
 import { changeStock } from '../stock/units';
 import { orderNotice } from './notices';
@@ -26,7 +26,7 @@ const insertOrder = prepared((db) => {
     from jsonb_to_recordset(${given('lines')}) as line ("productId" uuid, name jsonb,
       "packSize" text, image text, qty int, "pricePaise" bigint, "salePricePaise" bigint)
     join ${products} on ${products.id} = line."productId"
-      and ${products.id} = any(${given('productIds')}::uuid[])
+      and ${products.id} = any(${unseen('productIds', 'uuid[]')})
     order by ${products.id}`);
   const event = db.$with('event').as(
     db.insert(orderEvents).values({

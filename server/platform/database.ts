@@ -1,3 +1,4 @@
+import { type SQL, sql } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import type { Logger } from 'pino';
@@ -64,6 +65,14 @@ export function prepared<Query>(build: (db: Db) => Query): (db: Db) => Query {
     if (!built.has(db)) built.set(db, build(db));
     return built.get(db) as Query;
   };
+}
+
+/**
+ * A prepared query's parameter that the planner cannot see. Shown a list's length, a limit or a
+ * null, PostgreSQL would think it worth planning the whole query afresh for every call.
+ */
+export function unseen(name: string, type: string): SQL {
+  return sql`(select ${sql.placeholder(name)}::${sql.raw(type)})::${sql.raw(type)}`;
 }
 
 /** The row of a query that always returns one. */

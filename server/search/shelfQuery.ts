@@ -1,8 +1,8 @@
 import type { Category } from '@halbeej/core/catalogue/categories';
 import type { Order } from '@halbeej/core/search/order';
 import { type SQL, sql } from 'drizzle-orm';
-import { type CardRow, pricedAt, selectCards } from '../catalogue/cards';
-import { type Db, prepared } from '../platform/database';
+import { cardQuery, type CardQuery, type CardRow, itsStock, pricedAt } from '../catalogue/cards';
+import { type Db, unseen } from '../platform/database';
 
 /** What decides a statement's text. Each shape is prepared once. */
 interface Shape extends Pick<Order, 'by' | 'descending'> {
@@ -36,18 +36,18 @@ export const LONGEST_WALK = 2000;
 /** A price or rating range with fewer products than this is fetched whole. */
 const NARROW_RANGE = 400;
 
-// Inside `(select …)` a value is hidden from the planner, which then plans once and not per call.
-function value(name: keyof Values | keyof Aisle, type: string): SQL {
-  return sql`(select ${sql.placeholder(name)}::${sql.raw(type)})`;
-}
+// The values ride on each aisle's row. Unseen by the planner, they let it plan once and not per call.
+const aisles = sql`json_to_recordset(${sql.placeholder('aisles')}) aisle(
+  category text, wanted tsquery, crowded bool, now timestamptz, rows int, "minPrice" bigint,
+  "maxPrice" bigint, "minRating" float8, "afterValue" float8, "afterId" uuid)`;
 
-const rows = value('rows', 'int');
-const dearEnough = sql`sale_price_paise >= ${value('minPrice', 'bigint')}`;
-const cheapEnough = sql`sale_price_paise <= ${value('maxPrice', 'bigint')}`;
-const goodEnough = sql`rating >= ${value('minRating', 'float8')}`;
+const rows = sql`aisle.rows`;
+const dearEnough = sql`sale_price_paise >= "minPrice"`;
+const cheapEnough = sql`sale_price_paise <= "maxPrice"`;
+const goodEnough = sql`rating >= "minRating"`;
 const ranges = { price: sql`${dearEnough} and ${cheapEnough}`, rating: goodEnough };
 const inAisle = sql`category = aisle.category`;
-const columns = sql`product_id, sale_price_paise, rating`;
+const columns = sql`product_id, sale_price_paise, rating, offer_ends_at, deal_ends_at`;
 
 function orderBy({ by, descending }: Shape, table = ''): SQL {
   const sorted = { price: ['sale_price_paise'], rating: ['rating'], age: [] }[by];
@@ -62,12 +62,11 @@ function orderBy({ by, descending }: Shape, table = ''): SQL {
 /** Past the cursor and short of the sorted range's far end, in a form that the index can use. */
 function isAhead({ by, descending }: Shape): SQL {
   const beyond = sql.raw(descending ? '<' : '>');
-  const id = value('afterId', 'uuid');
-  if (by === 'age') return sql`product_id ${beyond} ${id}`;
+  if (by === 'age') return sql`product_id ${beyond} "afterId"`;
   return by === 'price'
-    ? sql`(sale_price_paise, product_id) ${beyond} (${value('afterValue', 'numeric::bigint')}, ${id})
+    ? sql`(sale_price_paise, product_id) ${beyond} ("afterValue"::bigint, "afterId")
         and ${descending ? dearEnough : cheapEnough}`
-    : sql`(rating, product_id) ${beyond} (${value('afterValue', 'float8')}, ${id}) and ${goodEnough}`;
+    : sql`(rating, product_id) ${beyond} ("afterValue", "afterId") and ${goodEnough}`;
 }
 
 /** Keeps a test from having a say in the choice of index, or in the planner's estimates. */
@@ -76,7 +75,7 @@ function opaque(test: SQL): SQL {
 }
 
 function matches({ hasTerms }: Shape): SQL {
-  return opaque(sql`${pricedAt(sql.placeholder('now'))} and ${ranges.price} and ${ranges.rating}
+  return opaque(sql`${pricedAt(sql`aisle.now`)} and ${ranges.price} and ${ranges.rating}
     ${hasTerms ? sql`and terms @@ aisle.wanted` : undefined}`);
 }
 
@@ -123,35 +122,26 @@ function walkOrFetch(shape: Shape): SQL {
     union all ${fetch(sql`(table unsettled)`, hasTerms ? sql`terms @@ aisle.wanted` : inRange)}`;
 }
 
-function idsOfPage(shape: Shape): SQL {
-  return sql`
-    select product_id
-    from unnest(
-      ${value('category', 'text[]')}, ${value('wanted', 'tsquery[]')}, ${value('crowded', 'bool[]')}
-    ) aisle(category, wanted, crowded),
-    lateral (${shape.hasTerms || shape.otherRange ? walkOrFetch(shape) : walk(shape)}) found
-    order by ${orderBy(shape)} limit ${rows}`;
+/** Each `limit 1` makes its join a look-up by key, however long the planner thinks a page is. */
+function page(shape: Shape): SQL {
+  return sql`(
+      select found.*
+      from ${aisles},
+        lateral (${shape.hasTerms || shape.otherRange ? walkOrFetch(shape) : walk(shape)}) found
+      order by ${orderBy(shape)} limit ${unseen('rows', 'int')}
+    ) shelf_prices,
+    lateral (select * from products where id = product_id limit 1) products,
+    lateral (select * from stock_levels where ${itsStock} limit 1) stock_levels
+    order by ${orderBy(shape, 'shelf_prices.')}`;
 }
 
-type Statement = { execute(values: Record<string, unknown>): Promise<CardRow[]> };
-const statementsOf = prepared(() => new Map<string, Statement>());
+const queries = new Map<string, CardQuery>();
 
 /** The next cards in order, from all the aisles together. */
-export function readShelf(db: Db, shape: Shape, values: Values): Promise<CardRow[]> {
+export function readShelf(db: Db, shape: Shape, { aisles, ...values }: Values): Promise<CardRow[]> {
   const name = ['shelf', shape.by, shape.descending, shape.hasTerms, shape.otherRange].join('_');
-  const statements = statementsOf(db);
-  const statement =
-    statements.get(name) ??
-    selectCards(db, sql.placeholder('now'))
-      .where(sql`products.id = any(array(${idsOfPage(shape)}))`)
-      .orderBy(orderBy(shape, 'shelf_prices.'))
-      .prepare(name);
-  statements.set(name, statement);
-  const column = (field: keyof Aisle): unknown[] => values.aisles.map((aisle) => aisle[field]);
-  return statement.execute({
-    ...values,
-    category: column('category'),
-    wanted: column('wanted'),
-    crowded: column('crowded'),
-  });
+  const query = queries.get(name) ?? cardQuery(name, page(shape));
+  queries.set(name, query);
+  const withValues = aisles.map((aisle) => Object.assign({}, aisle, values));
+  return query(db, { aisles: JSON.stringify(withValues), rows: values.rows });
 }

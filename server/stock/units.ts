@@ -1,5 +1,5 @@
 import { and, eq, sql } from 'drizzle-orm';
-import { prepared, type Tx } from '../platform/database';
+import { prepared, type Tx, unseen } from '../platform/database';
 import { stockLevels } from './tables';
 
 interface Units {
@@ -19,7 +19,7 @@ const effects = {
 /** Someone else took the units after they were quoted. The transaction must roll back. */
 export class StockRanOut extends Error {}
 
-const productIds = sql`${sql.placeholder('productIds')}::uuid[]`;
+const productIds = unseen('productIds', 'uuid[]');
 
 // An update alone would lock its rows in no fixed order.
 const lockedInOrder = sql`(
@@ -32,7 +32,7 @@ const change = prepared((db) => {
   return db
     .update(stockLevels)
     .set({ onHand, held })
-    .from(sql`unnest(${productIds}, ${sql.placeholder('qtys')}::int[]) as units (id, qty)`)
+    .from(sql`unnest(${productIds}, ${unseen('qtys', 'int[]')}) as units (id, qty)`)
     .where(
       and(
         sql`(select count(*) from ${lockedInOrder}) > 0`,
