@@ -69,6 +69,8 @@ export const radius = {
 } as const;
 
 export const layout = {
+  /** A list of picture rows draws up to twice this far beyond the screen. */
+  drawAhead: 140,
   gutter: space.lg,
   touch: 48,
   /** The drawn height of a small control, whose touch target is still `touch`. */

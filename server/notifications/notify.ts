@@ -35,7 +35,9 @@ const record = prepared((db) => {
       body: sql.placeholder('body'),
       createdAt: sql.placeholder('now'),
     })
-    .returning({ jobId: sql`case when ${wantsPush} then (${addJob(SEND_PUSH, id, { canWait: true })}).id end` })
+    .returning({
+      jobId: sql`case when ${wantsPush} then (${addJob(SEND_PUSH, id, { canWait: true })}).id end`,
+    })
     .prepare('notify');
 });
 

@@ -23,6 +23,7 @@ export function CategoriesScreen(): ReactNode {
         data={Category.options}
         keyExtractor={String}
         getItemType={String}
+        drawDistance={layout.drawAhead}
         renderItem={({ item }) => <CategoryRow category={item} />}
         contentContainerStyle={styles.content}
         ListHeaderComponent={

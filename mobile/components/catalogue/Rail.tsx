@@ -45,6 +45,8 @@ export function Rail<Item>({
         horizontal
         data={shown}
         keyExtractor={keyOf}
+        // At rest this draws one item beyond the edge, and so fetches one picture ahead.
+        drawDistance={itemWidth / 2}
         renderItem={({ item }) => (
           <View style={[styles.cell, { width: itemWidth + GAP }]}>{renderItem(item)}</View>
         )}

@@ -100,6 +100,7 @@ function Sections({ home, query }: { home: Home; query: Query }): ReactNode {
       data={Object.entries(sections)}
       keyExtractor={nameOf}
       getItemType={nameOf}
+      drawDistance={layout.drawAhead}
       renderItem={({ item: [, section] }) => <>{section}</>}
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}

@@ -8,11 +8,30 @@ import { iconFonts } from '@/components/ui/Icon';
 import { ToastProvider } from '@/components/ui/Toast';
 import { fonts } from '@/constants/fonts';
 import { colors } from '@/constants/theme';
+import { useHome } from '@/hooks/useHome';
+import { useShop } from '@/hooks/useShop';
 import { useFreshStart } from './useFreshStart';
 
+/** Sends Home's requests while the fonts load, so that they travel while the screens are built. */
+function HomeHeadStart(): ReactNode {
+  useHome();
+  useShop();
+  return null;
+}
+
 function Screens(): ReactNode {
+  const signOuts = useFreshStart();
+  const [hasFonts, fontError] = useFonts({ ...fonts, ...iconFonts });
+  // The system's fonts are better than a splash screen that never ends.
+  const isReady = hasFonts || fontError !== null;
+
+  useEffect(() => {
+    if (isReady) hideSplash();
+  }, [isReady]);
+
+  if (!isReady) return <HomeHeadStart />;
   return (
-    <Fragment key={useFreshStart()}>
+    <Fragment key={signOuts}>
       <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.page } }}>
         {/* Named first, so that a restart after a crash opens the shop. */}
         <Stack.Screen name="(tabs)" />
@@ -23,18 +42,10 @@ function Screens(): ReactNode {
 }
 
 export function RootLayout(): ReactNode {
-  const [hasFonts, fontError] = useFonts({ ...fonts, ...iconFonts });
-  // The system's fonts are better than a splash screen that never ends.
-  const isReady = hasFonts || fontError !== null;
-
-  useEffect(() => {
-    if (isReady) hideSplash();
-  }, [isReady]);
-
   return (
     <ToastProvider>
       <StatusBar style="dark" />
-      {isReady && <Screens />}
+      <Screens />
     </ToastProvider>
   );
 }

@@ -24,12 +24,12 @@ export function Gallery({ paths, label, square }: Props): ReactNode {
   const page = Math.min(chosen, paths.length - 1);
   const shape = square ? [styles.square, { width: height }] : styles.wide;
   const style = [styles.picture, shape, { height }];
-  const look = { size: 'detail', fit: square ? 'contain' : 'cover', label, style } as const;
+  const look = { fit: square ? 'contain' : 'cover', label, style } as const;
 
   if (paths.length < 2) {
     return (
       <View style={styles.gallery}>
-        <Picture path={paths[0]} {...look} />
+        <Picture path={paths[0]} {...look} size="detail" />
       </View>
     );
   }
@@ -37,7 +37,12 @@ export function Gallery({ paths, label, square }: Props): ReactNode {
     <View style={styles.gallery}>
       <Pager page={page} onPageChange={setChosen} height={height}>
         {paths.map((path, index) => (
-          <Picture key={index} path={path} {...look} />
+          <Picture
+            key={index}
+            path={path}
+            {...look}
+            size={index === page ? 'detail' : 'thumbnail'}
+          />
         ))}
       </Pager>
       <Row wrap style={styles.thumbnails}>
