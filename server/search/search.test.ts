@@ -110,13 +110,14 @@ test('the reply says which word was corrected', async () => {
 });
 
 test.each([
-  ['wheta fertilizer', 'urea'],
-  ['gegu ki dawai', 'weedkiller'],
-  ['gehu ki dawao', 'weedkiller'],
-  ['tamatar beeh', 'tomato'],
-])('%s is corrected, and finds %s', async (query, key) => {
+  ['wheta fertilizer', 'urea', 'wheta'],
+  ['gegu ki dawai', 'weedkiller', 'gegu'],
+  ['gehu ki dawao', 'weedkiller', 'dawao'],
+  ['tamatar beeh', 'tomato', 'beeh'],
+])('%s finds %s, correcting only %s', async (query, key, slip) => {
   expect(await found(query)).toEqual([key]);
-  expect((await server.guest.get(url(query))).corrections).toHaveLength(1);
+  const { corrections } = await server.guest.get(url(query));
+  expect(new Set(corrections.map(({ typed }) => typed))).toEqual(new Set([slip]));
 });
 
 test.each(Sort.options)('a guess never joins a real match, sorted by %s', async (sort) => {

@@ -23,7 +23,9 @@ export async function startTestServer(
   );
   const sql = async (text: string, values?: unknown[]) =>
     (await server.shop.pool.query(text, values)).rows;
-  const runJobs = () => runOnce({ ...workerOptions(server.shop, jobs), concurrency: 1 });
+  // Only when it batches does a run wait until each job's outcome is stored.
+  const preset = { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } };
+  const runJobs = () => runOnce({ ...workerOptions(server.shop, jobs), concurrency: 1, preset });
 
   return {
     ...server,
