@@ -8,7 +8,7 @@ import { Language } from '../values/language';
 export const SIGN_IN_CODE_LENGTH = 6;
 
 export const Phone = parsed(parsePhone, 'bad_phone');
-export const SignInCode = parsed((typed) => parseDigits(typed, SIGN_IN_CODE_LENGTH), 'bad_code');
+const SignInCode = parsed((typed) => parseDigits(typed, SIGN_IN_CODE_LENGTH), 'bad_code');
 export const PersonName = requiredText(80);
 
 export const roles = ['buyer', 'courier', 'staff'] as const;

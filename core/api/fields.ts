@@ -4,24 +4,22 @@ import * as z from 'zod';
  * Field errors are keys, not sentences, so that the app can show them in either language.
  * Rules without one of these keys are reported by zod's own code, such as `too_big`.
  */
-export const fieldErrors = [
-  'required',
-  'bad_characters',
-  'bad_phone',
-  'bad_helpline',
-  'bad_pin',
-  'bad_code',
-  'bad_uic',
-  'bad_amount',
-  'bad_number',
-  'bad_date',
-  'bad_gstin',
-  'bad_hsn',
-  'whole_rupees',
-  'price_above_mrp',
-  'ends_before_start',
-] as const;
-export type FieldError = (typeof fieldErrors)[number];
+export type FieldError =
+  | 'required'
+  | 'bad_characters'
+  | 'bad_phone'
+  | 'bad_helpline'
+  | 'bad_pin'
+  | 'bad_code'
+  | 'bad_uic'
+  | 'bad_amount'
+  | 'bad_number'
+  | 'bad_date'
+  | 'bad_gstin'
+  | 'bad_hsn'
+  | 'whole_rupees'
+  | 'price_above_mrp'
+  | 'ends_before_start';
 
 export function because(error: FieldError): { error: FieldError } {
   return { error };

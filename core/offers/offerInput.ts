@@ -4,7 +4,7 @@ import { TypedCoupon } from '../cart/api';
 import { PicturePath } from '../media/api';
 import { nextIstMidnight } from '../values/time';
 
-export const MAX_OFFER_PRODUCTS = 2000;
+const MAX_OFFER_PRODUCTS = 2000;
 
 export const OfferInput = z
   .object({

@@ -42,7 +42,7 @@ type Client = typeof callServer;
 type Builder = EndpointBuilder<Client, Tag, 'api'>;
 
 /** A hook's argument: the route's `params`, `query`, `headers` and `body`, or nothing. */
-export type ArgumentOf<R extends Route> = R extends { upload: object }
+type ArgumentOf<R extends Route> = R extends { upload: object }
   ? RequestOf<R> & { body: FormData }
   : keyof RequestOf<R> extends never
     ? void

@@ -4,7 +4,7 @@ import type { Db } from '../platform/database';
 import { Refusal } from '../platform/refusal';
 
 /** Those of the paths that name no stored picture. */
-export async function missingPictures(db: Db, paths: string[]): Promise<string[]> {
+async function missingPictures(db: Db, paths: string[]): Promise<string[]> {
   if (paths.length === 0) return [];
   const { rows } = await db.execute<{ path: string }>(sql`
     select distinct path from unnest(${sql.param(paths)}::text[]) path

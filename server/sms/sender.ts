@@ -1,6 +1,6 @@
 import type { Language } from '@halbeej/core/values/language';
 
-export type SmsContent =
+type SmsContent =
   | { template: 'sign_in_code'; variables: { code: string } }
   | { template: 'delivery_code'; variables: { code: string; order: string } };
 

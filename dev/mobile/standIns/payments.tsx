@@ -6,7 +6,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/hooks/useLocale';
-import type { PaymentOutcome, Services } from '@/services';
+import type { PaymentGateway, PaymentOutcome, Services } from '@/services';
 
 const words = {
   title: { en: 'Test payment', hi: 'टेस्ट पेमेंट' },
@@ -54,7 +54,7 @@ export function createPaymentsStandIn(apiUrl: string): {
   const ask = createRef<Ask>();
   return {
     sheet: <TestSheet ref={ask} />,
-    gateway: (loadSheet) => ({
+    gateway: (loadSheet): PaymentGateway => ({
       async pay(orderId, method) {
         const { amountPaise, sheet } = await loadSheet(orderId);
         const outcome = (await ask.current?.({ amountPaise, method })) ?? 'success';

@@ -25,7 +25,7 @@ import {
   WHITE,
 } from './svg';
 
-export interface Label {
+interface Label {
   brand: string;
   colour: string;
   title: string;

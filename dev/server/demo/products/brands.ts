@@ -13,8 +13,18 @@ function brand(name: string, colour: string, maker: string, country = 'India'): 
 export const brands = {
   sonbali: brand('Sonbali', '#A85A0B', 'Sonbali Seeds Pvt Ltd, Karnal, Haryana'),
   haritKyari: brand('Harit Kyari', '#25803B', 'Harit Kyari Beej Co, Jalna, Maharashtra'),
-  veldhoek: brand('Veldhoek', '#14629E', 'Imported by Veldhoek India Pvt Ltd, Bengaluru', 'Netherlands'),
-  midoriha: brand('Midoriha', '#0B7A75', 'Imported by Midoriha Agri India Pvt Ltd, Gurugram', 'Japan'),
+  veldhoek: brand(
+    'Veldhoek',
+    '#14629E',
+    'Imported by Veldhoek India Pvt Ltd, Bengaluru',
+    'Netherlands',
+  ),
+  midoriha: brand(
+    'Midoriha',
+    '#0B7A75',
+    'Imported by Midoriha Agri India Pvt Ltd, Gurugram',
+    'Japan',
+  ),
   bhoomiBal: brand('BhoomiBal', '#1D7A46', 'BhoomiBal Fertilizers Ltd, Kanpur, Uttar Pradesh'),
   jeevMitti: brand('JeevMitti', '#6F4A22', 'JeevMitti Organics, Indore, Madhya Pradesh'),
   talmira: brand('Talmira', '#1769AA', 'Imported by Talmira Agro India Pvt Ltd, Nashik', 'Israel'),

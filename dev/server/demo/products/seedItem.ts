@@ -11,7 +11,20 @@ const sowingTimes = {
 };
 
 const VEGETABLE_SEED_HSN = '120991';
-const fieldCropHsn: Partial<Record<Crop, string>> = {'wheat': '100191', 'rice': '100610', 'maize': '100510', 'mustard': '120750', 'millet': '100821', 'chickpea': '071320', 'moong': '071331', 'soybean': '120110', 'groundnut': '120230', 'cotton': '120721', 'watermelon': '120770', 'pea': '071310'};
+const fieldCropHsn: Partial<Record<Crop, string>> = {
+  wheat: '100191',
+  rice: '100610',
+  maize: '100510',
+  mustard: '120750',
+  millet: '100821',
+  chickpea: '071320',
+  moong: '071331',
+  soybean: '120110',
+  groundnut: '120230',
+  cotton: '120721',
+  watermelon: '120770',
+  pea: '071310',
+};
 
 /** Seed that is sown at this many grams an acre, or more, comes in sacks. */
 const SACK_FROM_GRAMS = 6000;
@@ -41,6 +54,12 @@ export function seedItem({ crop, variety, colour, growing, ...rest }: Seed): Ite
       ['Ready in | फसल तैयार', `${days} days | ${days} दिन`],
       ['Purity | शुद्धता', 'At least 98% | कम से कम 98%'],
     ],
-    look: { shape: dose.amount >= SACK_FROM_GRAMS ? 'sack' : 'packet', motif: crop, title: en.toUpperCase(), subtitle: `${hi} · ${variety}`, colour },
+    look: {
+      shape: dose.amount >= SACK_FROM_GRAMS ? 'sack' : 'packet',
+      motif: crop,
+      title: en.toUpperCase(),
+      subtitle: `${hi} · ${variety}`,
+      colour,
+    },
   };
 }
