@@ -36,7 +36,8 @@ for (const file of ['.env.example', '.npmrc', 'package-lock.json']) {
 }
 
 const { name, version, engines, overrides } = root;
-const scripts = { start: 'node main.js' };
+// Without `exec`, npm's signal would end only the shell and leave the server running.
+const scripts = { start: 'exec node main.js' };
 const manifest = {
   name,
   version,

@@ -1,4 +1,6 @@
+import { once } from 'node:events';
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import { request } from 'node:http';
 import { join } from 'node:path';
 import { parseEnv } from 'node:util';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
@@ -56,6 +58,23 @@ test('two servers start together on an empty database and sell for cash, with no
   expect(await order('cod')).toMatchObject({ status: 'placed', totalPaise: 49_900 });
   expect((await first.call('GET', '/dev/sms?phone=9876500001')).error.code).toBe('not_found');
   expect([await first.stop(), await second.stop()]).toEqual([0, 0]);
+});
+
+test('stopping npm lets the server finish a request, even if it is signalled too', async () => {
+  const quietNpm = { PATH: process.env.PATH, npm_config_update_notifier: 'false' };
+  const npm = await built.start({ ...settings, ...quietNpm }, 'npm', ['start']);
+  const asking = request(`${npm.origin}/auth/otp/request`, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json', expect: '100-continue' },
+  });
+  await once(asking, 'continue');
+
+  const exited = npm.stop();
+  const closing = JSON.parse(await once(npm.child.stdout, 'data'));
+  expect(closing.msg).toBe('closing');
+  process.kill(closing.pid, 'SIGTERM');
+  const [reply] = await once(asking.end('{"phone":"+919876500003"}'), 'response');
+  expect([reply.resume().statusCode, await exited]).toEqual([200, 0]);
 });
 
 test('every missing setting is named at once', async () => {

@@ -11,6 +11,8 @@ import { gatewaySender } from '../sms/gateway';
 import { readEnvironment, ServerEnvironment } from './environment';
 import { loadProviders } from './providers';
 
+const stopSignals = ['SIGINT', 'SIGTERM'] as const;
+
 export async function start(): Promise<void> {
   const settings = readEnvironment(ServerEnvironment, process.env);
   const providers = await loadProviders(settings.PROVIDERS_MODULE);
@@ -52,11 +54,14 @@ export async function start(): Promise<void> {
   await server.startJobs();
   await server.app.listen({ host: settings.HOST, port: settings.PORT });
 
-  closeWithGrace(
-    { delay: 20 * SECOND, logger: log, skip: ['unhandledRejection'] },
-    async ({ err, signal }) => {
-      log[err ? 'error' : 'info']({ err, signal }, 'closing');
+  const { close } = closeWithGrace(
+    { delay: 20 * SECOND, logger: log, skip: ['unhandledRejection', ...stopSignals] },
+    async ({ err }) => {
+      log[err ? 'error' : 'info']({ err }, 'closing');
       await server.close();
     },
   );
+  // Ctrl-C and systemd signal npm too, which passes its copy on. The library would take that second
+  // signal as an order to quit at once.
+  void new Promise((hear) => stopSignals.forEach((signal) => process.on(signal, hear))).then(close);
 }

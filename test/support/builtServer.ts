@@ -24,8 +24,8 @@ export async function buildServer(name: string) {
     command: (words: string[], settings: Settings) =>
       run(process.execPath, ['main.js', ...words], within(settings)),
 
-    async start(settings: Settings) {
-      const child = spawn(process.execPath, ['main.js'], {
+    async start(settings: Settings, program = process.execPath, words = ['main.js']) {
+      const child = spawn(program, words, {
         ...within({ PORT: '0', SERVER_SECRET: 'a secret for tests, of ample length', ...settings }),
         stdio: ['ignore', 'pipe', 'inherit'],
       });
