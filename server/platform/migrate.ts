@@ -7,7 +7,7 @@ import { serverFile } from '../files';
 import { workerLogger } from './worker';
 
 export async function migrate(databaseUrl: string, log: Logger): Promise<void> {
-  const client = new pg.Client(databaseUrl);
+  const client = new pg.Client({ connectionString: databaseUrl, connectionTimeoutMillis: 10_000 });
   client.on('error', (err) => log.warn({ err }, 'database connection lost'));
   await client.connect();
   try {

@@ -52,5 +52,6 @@ test.each([
 test('a URL template that cannot work is explained', () => {
   expect(templateFault(`${gateway.url}?to={number}&text={text}`)).toContain('{number}');
   expect(templateFault(`${gateway.url}?to={phone}`)).toContain('{text}');
+  expect(templateFault(`${gateway.url}?key=a#b&to={phone}&text={text}`)).toContain('%23');
   expect(templateFault('sendsms?to={phone}&text={text}')).toContain('http');
 });

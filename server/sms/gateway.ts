@@ -29,6 +29,7 @@ export function templateFault(urlTemplate: string): string | undefined {
   const url = URL.parse(urlTemplate);
   if (!url || !/^https?:$/.test(url.protocol)) return 'must be an http or https URL';
   if (url.username || url.password) return 'must carry its login in the query, not before the host';
+  if (url.hash) return 'must write # as %23';
   const names = [...urlTemplate.matchAll(placeholder)].map(([, name = '']) => name);
   const unknown = names.find((name) => !Object.hasOwn(fillers, name) && !byScript.test(name));
   if (unknown !== undefined) return `has an unknown placeholder, {${unknown}}`;

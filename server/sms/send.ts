@@ -20,7 +20,15 @@ export async function sendSms(shop: Shop, message: SmsMessage): Promise<SmsOutco
     return 'try_later';
   }
   try {
-    return await shop.services.sms.send(message);
+    const outcome = await shop.services.sms.send(message);
+    // Some gateways refuse a wrong password or template just as they do a wrong number.
+    if (outcome === 'refused') {
+      shop.log.warn(
+        { template: message.template, language: message.language },
+        'an SMS was refused',
+      );
+    }
+    return outcome;
   } catch (err) {
     shop.log.error({ err }, 'the SMS sender failed');
     return 'try_later';
