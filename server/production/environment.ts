@@ -26,7 +26,9 @@ const proxies = z
   .refine((list) => !/\/0\b/.test(list), 'must not trust every address');
 
 export const DatabaseEnvironment = z.object({
-  DATABASE_URL: required.regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
+  DATABASE_URL: required
+    .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
+    .regex(/^[^#]*$/, 'must write # as %23'),
 });
 
 const templateIds = {
@@ -46,7 +48,7 @@ export const ServerEnvironment = DatabaseEnvironment.extend({
   SMS_ACCEPTED_TEXT: optional,
   SMS_PER_DAY: count.default(5000),
   HOST: z.string().default('127.0.0.1'),
-  PORT: z.coerce.number('must be a number').int().min(0).max(65_535).default(3000),
+  PORT: z.coerce.number('must be a number up to 65535').int().min(0).max(65_535).default(3000),
   TRUST_PROXY: proxies.default('loopback'),
   REQUESTS_PER_MINUTE: count.default(6000),
   CODES_PER_HOUR: count.default(200),
