@@ -8,7 +8,7 @@ import { mount } from './http/mount';
 import { serveWebApp } from './http/webApp';
 import { openDatabase } from './platform/database';
 import { withDeadlines } from './platform/deadlines';
-import { workerOptions } from './platform/worker';
+import { JOB_CONNECTIONS, workerOptions } from './platform/worker';
 import type { Services, Shop } from './shop';
 import { endpoints, jobs } from './subjects';
 
@@ -48,16 +48,18 @@ export async function createServer(options: ServerOptions, services: Services): 
   if (webRoot) await serveWebApp(app, webRoot);
   mount(app, shop, (access, authorization) => admit(shop, access, authorization), endpoints);
 
+  // In the requests' queue for connections, a rush would hold up delivery codes for minutes.
+  const backOffice: Shop = { ...shop, ...openDatabase(databaseUrl, log, JOB_CONNECTIONS) };
   let runner: Runner | undefined;
   return {
     app,
     shop,
     async startJobs() {
-      runner = await run(workerOptions(shop, jobs));
+      runner = await run(workerOptions(backOffice, jobs));
     },
     async close() {
       await Promise.all([app.close(), runner?.stop()]);
-      await shop.pool.end();
+      await Promise.all([shop.pool.end(), backOffice.pool.end()]);
     },
   };
 }

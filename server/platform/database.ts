@@ -16,9 +16,10 @@ export interface Database {
   transaction<T>(work: (tx: Tx) => Promise<T>): Promise<T>;
 }
 
-export function openDatabase(url: string, log: Logger): Database {
+export function openDatabase(url: string, log: Logger, connections = 10): Database {
   const pool = new pg.Pool({
     connectionString: url,
+    max: connections,
     connectionTimeoutMillis: 10_000,
     statement_timeout: 30_000,
     // PostgreSQL enforces the limit above, so these are for when it has gone silent.

@@ -8,6 +8,10 @@ import type { Logger } from 'pino';
 import type { Shop } from '../shop';
 import type { Job, JobPayload } from './jobs';
 
+const JOBS_AT_ONCE = 4;
+/** One for each job, one that listens for new jobs, and one that fetches and ends them. */
+export const JOB_CONNECTIONS = JOBS_AT_ONCE + 2;
+
 export function workerLogger(log: Logger): WorkerLogger {
   return new WorkerLogger(() => (level, message) => {
     log[level === 'error' ? 'warn' : 'debug'](message);
@@ -29,7 +33,7 @@ function toTask(shop: Shop, job: Job): Task {
 export function workerOptions(shop: Shop, jobs: Job[]): RunnerOptions {
   return {
     pgPool: shop.pool,
-    concurrency: 4,
+    concurrency: JOBS_AT_ONCE,
     noHandleSignals: true,
     logger: workerLogger(shop.log),
     taskList: Object.fromEntries(jobs.map((job) => [job.name, toTask(shop, job)])),
