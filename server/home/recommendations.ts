@@ -1,12 +1,12 @@
 import { Category } from '@halbeej/core/catalogue/categories';
 import type { Reason, Recommendation } from '@halbeej/core/home/api';
-import { type SQL, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type * as z from 'zod';
 import { cardColumns, type CardRow, itsPriceAt, itsStock } from '../catalogue/cards';
 import { products } from '../catalogue/tables';
 import { isLive } from '../offers/live';
 import { shelfPrices } from '../offers/tables';
-import { type Db, prepared } from '../platform/database';
+import { type Db, prepared, unseen } from '../platform/database';
 import { stockLevels } from '../stock/tables';
 import type { Buyer } from './buyer';
 import { EVERY_FARM } from './tables';
@@ -14,17 +14,11 @@ import { EVERY_FARM } from './tables';
 const PLACES = 10;
 const TOP = sql.raw(String(PLACES));
 
-/** The subquery hides the list's length from the planner, which then keeps one plan for all buyers. */
-function listOf(type: 'text' | 'uuid', name: string): SQL {
-  const list = sql.raw(`${type}[]`);
-  return sql`(select ${sql.placeholder(name)}::${list})::${list}`;
-}
-
 const now = sql.placeholder('now');
-const crops = listOf('text', 'crops');
-const soils = listOf('text', 'soils');
-const recentCategories = listOf('text', 'recentCategories');
-const boughtOften = listOf('uuid', 'boughtOften');
+const crops = unseen('crops', 'text[]');
+const soils = unseen('soils', 'text[]');
+const recentCategories = unseen('recentCategories', 'text[]');
+const boughtOften = unseen('boughtOften', 'uuid[]');
 
 const suitsCrop = sql`(${products.suitableCrops} && ${crops})`;
 const suitsSoil = sql<boolean>`(${products.suitableSoils} && ${soils})`;

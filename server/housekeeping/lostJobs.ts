@@ -6,7 +6,7 @@ const PRESUMED_LOST_AFTER = 3 * MINUTE;
 
 /**
  * Frees the jobs of a server that was killed or cut off, which the queue would keep locked for four
- * hours. If that server is only slow, its jobs run twice, as any job may.
+ * hours. If that server is only slow, its jobs run twice, as every job may.
  */
 export async function freeLostJobs({ db, now }: Shop): Promise<void> {
   await db.execute(sql`

@@ -1,7 +1,8 @@
 import { PaymentsStandIn } from '@halbeej/dev-server/standIns/payments';
-import { afterEach, expect, vi } from 'vitest';
+import { afterEach, expect } from 'vitest';
 import { emptyShop } from './emptyShop';
 import { brokenInvariants } from './invariants';
+import { untilBlocked } from './locks';
 import { newPerson } from './people';
 
 /** An empty shop with a payment provider and staff. Its invariants are checked after every test. */
@@ -45,7 +46,6 @@ export async function payingShop(...[services, options]: Parameters<typeof empty
       row: { table: string; column?: string; id: string },
       calls: (() => Promise<Result>)[],
     ) {
-      const waiting = `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
       const gate = await pool.connect();
       const running: Promise<Result>[] = [];
       try {
@@ -56,10 +56,7 @@ export async function payingShop(...[services, options]: Parameters<typeof empty
         );
         for (const call of calls) {
           running.push(call());
-          await vi.waitUntil(async () => (await server.sql(waiting)).length === running.length, {
-            interval: 5,
-            timeout: 10_000,
-          });
+          await untilBlocked(server, running.length);
         }
       } finally {
         await gate.query('commit');
