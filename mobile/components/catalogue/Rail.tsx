@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { layout, space } from '@/constants/theme';
 
@@ -31,6 +31,8 @@ export function Rail<Item>({
   keyOf,
   renderItem,
 }: Props<Item>): ReactNode {
+  // Items grow half as much as the phone's text does, so that their words stay whole.
+  const width = (itemWidth * (1 + Math.max(useWindowDimensions().fontScale, 1))) / 2;
   // A list that mounts on a covered screen measures as empty, so new items wait to be seen.
   const [shown, setShown] = useState<Item[]>([]);
   if (useIsFocused() && shown !== items) setShown(items);
@@ -46,9 +48,9 @@ export function Rail<Item>({
         data={shown}
         keyExtractor={keyOf}
         // At rest this draws one item beyond the edge, and so fetches one picture ahead.
-        drawDistance={itemWidth / 2}
+        drawDistance={width / 2}
         renderItem={({ item }) => (
-          <View style={[styles.cell, { width: itemWidth + GAP }]}>{renderItem(item)}</View>
+          <View style={[styles.cell, { width: width + GAP }]}>{renderItem(item)}</View>
         )}
         // Holding the old first item in place would hide a better one that arrives before it.
         maintainVisibleContentPosition={{ disabled: true }}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Modal, Platform, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '@/constants/theme';
 import { AboveKeyboard } from './AboveKeyboard';
 import { useLayer } from './Layers';
@@ -17,6 +18,8 @@ interface Props {
 /** The dimmed layer under sheets and dialogs. */
 export function Overlay({ label, onDismiss, style, children }: Props): ReactNode {
   const { isCovered } = useLayer();
+  // The keyboard can push a tall sheet all the way up.
+  const belowStatusBar = { marginTop: useSafeAreaInsets().top };
   return (
     <Modal
       aria-label={label}
@@ -34,7 +37,7 @@ export function Overlay({ label, onDismiss, style, children }: Props): ReactNode
         style={styles.scrim}
       />
       <AboveKeyboard>
-        <View onAccessibilityEscape={onDismiss} style={[styles.layer, style]}>
+        <View onAccessibilityEscape={onDismiss} style={[styles.layer, belowStatusBar, style]}>
           {children}
         </View>
       </AboveKeyboard>

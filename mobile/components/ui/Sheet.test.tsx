@@ -1,5 +1,6 @@
 import { fireEvent, screen, userEvent, within } from '@testing-library/react-native';
 import { Modal } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { show } from '@/test/show';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
@@ -41,6 +42,20 @@ test('with something typed, the back button asks first and never discards by its
   pressPhonesBack();
   await userEvent.press(screen.getByRole('button', { name: 'Discard' }));
   expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('however tall a sheet is, it has no room under the status bar', async () => {
+  await show(
+    <SafeAreaInsetsContext value={{ top: 59, bottom: 34, left: 0, right: 0 }}>
+      <Sheet title="Coupon" onClose={jest.fn()}>
+        {null}
+      </Sheet>
+    </SafeAreaInsetsContext>,
+  );
+  const [room] = topModal().findAll(
+    (node) => node.type === 'View' && node.props.onAccessibilityEscape,
+  );
+  expect(room).toHaveStyle({ marginTop: 59, overflow: 'hidden' });
 });
 
 test('a toast shows once, above the sheet', async () => {

@@ -11,6 +11,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, layout, radius, scale, space } from '@/constants/theme';
 import { ColumnContext } from '@/hooks/useContentWidth';
+import { useIsKeyboardOpen } from '@/hooks/useIsKeyboardOpen';
 import { useLocale } from '@/hooks/useLocale';
 import { DiscardDialog } from './Dialog';
 import { IconButton } from './IconButton';
@@ -47,6 +48,8 @@ export function Sheet({
 }: Props): ReactNode {
   const { t } = useLocale();
   const insets = useSafeAreaInsets();
+  // An open keyboard covers the home bar.
+  const paddingBottom = useIsKeyboardOpen() ? 0 : insets.bottom;
   const floats = useWindowDimensions().width > layout.column;
   const [isAsking, setIsAsking] = useState(false);
   const [offset] = useState(() => new Animated.Value(SLIDE_DISTANCE));
@@ -64,7 +67,7 @@ export function Sheet({
   }, [offset]);
 
   const shape = side
-    ? [styles.panel, { paddingTop: insets.top, transform: [{ translateX: offset }] }]
+    ? [styles.panel, { transform: [{ translateX: offset }] }]
     : [
         styles.sheet,
         floats && styles.floating,
@@ -74,7 +77,7 @@ export function Sheet({
 
   return (
     <Overlay label={title} onDismiss={dismiss} style={floats ? styles.middle : styles.bottom}>
-      <Animated.View style={[styles.surface, shape, { paddingBottom: insets.bottom }]}>
+      <Animated.View style={[styles.surface, shape, { paddingBottom }]}>
         {!side && !floats && <View style={styles.handle} />}
         <View style={styles.header}>
           <Text role="heading" variant="heading" style={styles.fill}>
