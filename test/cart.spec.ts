@@ -100,6 +100,19 @@ test('a coupon is refused with its reason, or applied however it is typed', asyn
   await app.checkScreen('cart-coupon');
 });
 
+test('the cart offers the coupons that fit it, and one tap applies one', async ({
+  app,
+  page,
+  server,
+}) => {
+  await buyerWithCart(app, server, [demoProducts.seedAt150, 2]);
+  await app.open('/cart');
+
+  await expect(button(page, /^Use /)).toHaveText([/Use KISAN10 for 10% off/]);
+  await button(page, /^Use /).click();
+  await expect(shown(page, 'It takes ₹30 off.')).toBeVisible();
+});
+
 test('a coupon that makes the order dearer says so, and can be removed', async ({
   app,
   page,

@@ -56,7 +56,7 @@ test('a cash order in Hindi, from the cart to the gate', async ({ app, page, ser
   const { deliveryOtp: otp } = await buyer.get(`/orders/${id}`);
   const code = page.getByRole('img', { name: `डिलीवरी कोड: ${[...otp].join(' ')}` });
   await expect(code).toBeVisible();
-  await expect(button(page, 'सुरेश कुमार को कॉल करें')).toBeVisible();
+  await expect(button(page, 'सुरेश कुमार को फ़ोन करें')).toBeVisible();
   await app.checkScreen('order-code-hi');
 
   await app.setOffline(true);
@@ -88,7 +88,7 @@ test('stock that ran short is confirmed before anything is ordered', async ({
   expect((await buyer.get('/orders')).items).toEqual([]);
 
   await button(page, 'Confirm order for ₹349').click();
-  await expect(toast(page, 'Order placed')).toBeVisible();
+  await expect(shown(page, 'Order placed. Thank you!')).toBeVisible();
   expect((await buyer.get('/orders')).items).toMatchObject([{ totalPaise: 34_900 }]);
 });
 
@@ -122,7 +122,7 @@ test('an order whose reply was lost is found after a restart, and the next one i
   await buyer.put('/cart', { items });
   await app.open('/checkout');
   await button(page, 'Place order').click();
-  await expect(toast(page, 'Order placed')).toBeVisible();
+  await expect(shown(page, 'Order placed. Thank you!')).toBeVisible();
   expect((await buyer.get('/orders')).items).toHaveLength(2);
 });
 
@@ -135,7 +135,7 @@ test('an order that never arrived is sent again', async ({ app, page, server }) 
   await expect(shown(page, /It is safe to try again/)).toBeVisible();
   await button(page, 'Place order').dblclick();
 
-  await expect(toast(page, 'Order placed')).toBeVisible();
+  await expect(shown(page, 'Order placed. Thank you!')).toBeVisible();
   expect((await buyer.get('/orders')).items).toHaveLength(1);
 });
 

@@ -27,6 +27,7 @@ test('a delivered order offers a review of each line, and cannot be cancelled', 
   await app.open('/orders');
   const card = button(page, /Delivered on/);
   await expect(card).toContainText('and 1 more item');
+  await expect(button(page, /Out for delivery/)).toContainText('Arriving soon');
   await app.checkScreen('orders');
 
   await card.click();

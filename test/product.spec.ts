@@ -88,7 +88,7 @@ test.describe(() => {
     await expect(calculator).toContainText('you can order up to 500 kg');
     await acres.fill('१.२५');
     await calculator.getByRole('button', { name: 'Add these packs' }).click();
-    await expect(calculator.getByRole('button')).toHaveAccessibleName('These are in your cart');
+    await expect(calculator.getByRole('button')).toHaveAccessibleName('Added. Go to cart');
     await expect
       .poll(async () => (await buyer.get('/cart')).items)
       .toMatchObject([
@@ -152,4 +152,18 @@ test("recycled cards keep their own product's picture, quantity and language", a
   await page.getByRole('button', { name: /हिन्दी/ }).click();
   await slideTo(-1, 'hi');
   await slideTo(0, 'hi');
+});
+
+test("without a farm profile, the area typed for one product is the next one's too", async ({
+  app,
+  page,
+}) => {
+  const acres = page.getByRole('textbox', { name: 'Land (acres)' });
+  await app.open('/search?query=wheat%20seed');
+  await page.getByRole('link', { name: 'HD 2967' }).first().click();
+  await acres.fill('4');
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await page.getByRole('link', { name: 'DBW 187' }).first().click();
+  await expect(acres).toHaveValue('4');
 });

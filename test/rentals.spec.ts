@@ -81,7 +81,7 @@ test('a farmer finds their own district first in Hindi, and still has it all off
   await expect(firstCard).toContainText('Sitapur, आपके पास');
   await app.checkScreen('rent-hi');
   await firstCard.click();
-  await expect(button(page, 'तारीख़ें चुनें')).toBeVisible();
+  await expect(button(page, 'तारीखें चुनें')).toBeVisible();
   await app.checkScreen('listing-hi');
   await page.goBack();
   await shown(page, 'मेरी बुकिंग').click();
@@ -97,7 +97,7 @@ test('a farmer finds their own district first in Hindi, and still has it all off
 
   await app.open('/rent');
   await firstCard.click();
-  await button(page, 'तारीख़ें चुनें').click();
+  await button(page, 'तारीखें चुनें').click();
   const sheet = page.getByRole('dialog');
   await sheet.getByRole('button', { name: /खाली$/ }).first().click();
   await app.checkScreen('listing-dates-hi');

@@ -65,8 +65,8 @@ test('in Hindi, a slip is corrected and a product without Hindi text is found', 
   await app.open('/search?category=seeds&panel=open');
   await page.getByRole('checkbox', { name: 'महँगा पहले' }).click();
   await app.checkScreen('search-panel-hi');
-  await choose(page, 'फसल', 'गेहूँ');
-  await button(page, 'लागू करें').click();
+  await choose(page, 'फ़सल', 'गेहूँ');
+  await button(page, 'सामान दिखाएँ').click();
 
   const field = page.getByRole('searchbox', { name: 'सामान खोजें' });
   await field.fill('गेंहू ८७५९');

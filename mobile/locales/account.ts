@@ -48,13 +48,13 @@ export const account = strings({
     },
   },
   hi: {
-    tabs: { home: 'होम', categories: 'श्रेणियाँ', rent: 'किराया', cart: 'कार्ट', account: 'खाता' },
+    tabs: { home: 'होम', categories: 'कैटेगरी', rent: 'किराया', cart: 'कार्ट', account: 'खाता' },
     guest: {
       title: 'हल बीज में आपका स्वागत है',
       hint: 'ऑर्डर करने, मशीन किराए पर लेने और डिलीवरी देखने के लिए साइन इन करें।',
     },
     editProfile: 'प्रोफ़ाइल बदलें',
-    groups: { work: 'काम', activity: 'मेरा लेन-देन', settings: 'सेटिंग', support: 'सहायता' },
+    groups: { work: 'काम', activity: 'मेरा लेन-देन', settings: 'सेटिंग', support: 'मदद और शिकायत' },
     rows: {
       staff: { title: 'स्टाफ़ सेक्शन', hint: 'ऑर्डर, सामान और दुकान' },
       courier: { title: 'मेरी डिलीवरी', hint: 'आपको सौंपे गए पार्सल' },

@@ -2,7 +2,7 @@ import { strings } from './strings';
 
 export const home = strings({
   en: {
-    tagline: 'Farm supplies at your door',
+    tagline: 'All for your farm',
     myProfile: 'My profile',
     order: 'Order {{number}}: {{status}}',
     orderNear: 'Open it to see your delivery code',
@@ -29,7 +29,7 @@ export const home = strings({
     empty: 'The shelves are being filled',
   },
   hi: {
-    tagline: 'खेती का सामान, आपके घर तक',
+    tagline: 'खेती का हर सामान',
     myProfile: 'मेरी प्रोफ़ाइल',
     order: '{{number}}: {{status}}',
     orderNear: 'डिलीवरी कोड देखने के लिए खोलें',

@@ -26,7 +26,7 @@ const advice: Vocabulary<News | RentalReason> = {
   },
   in_use: {
     en: 'Please return it on the last day of your rental.',
-    hi: 'बुकिंग के आख़िरी दिन मशीन लौटा दें।',
+    hi: 'बुकिंग के आखिरी दिन मशीन लौटा दें।',
   },
   returned: { en: 'Thank you for renting with us.', hi: 'हमसे मशीन लेने के लिए धन्यवाद।' },
   deposit_returned: {

@@ -79,9 +79,9 @@ const faq: Record<Text, [question: Text, answerInEnglish: string, answerInHindi:
       'यह किसानों का प्रीपेड कार्ड है। इसका 12 अंकों का नंबर आधार नंबर नहीं है। "UIC रिचार्ज" में इसे एक बार सेव करें, फिर ₹100 से ₹10,000 तक ऑनलाइन डालें। रिचार्ज न हो पाए तो पैसा लौट आता है।',
     ],
     [
-      'Does the app work without a signal? | क्या ऐप बिना नेटवर्क के चलता है?',
+      'Does the app work without a signal? | क्या ऐप बिना इंटरनेट के चलता है?',
       'You can still see the products and orders that you have opened, your cart, your delivery code and this page. Ordering and paying need a signal.',
-      'पहले खोले हुए सामान और ऑर्डर, कार्ट, डिलीवरी कोड और यह पेज दिखते रहते हैं। ऑर्डर और पेमेंट के लिए नेटवर्क चाहिए।',
+      'पहले खोले हुए सामान और ऑर्डर, कार्ट, डिलीवरी कोड और यह पेज दिखते रहते हैं। ऑर्डर और पेमेंट के लिए इंटरनेट चाहिए।',
     ],
     [
       'My family shares this phone. Is that safe? | फ़ोन घर में सब चलाते हैं, कोई दिक्कत तो नहीं?',

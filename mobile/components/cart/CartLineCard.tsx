@@ -29,7 +29,11 @@ export function CartLineCard({ line }: { line: CartLine }): ReactNode {
 
   return (
     <Card style={styles.card}>
-      <Touchable aria-label={name} onPress={() => router.push(`/product/${productId}`)}>
+      <Touchable
+        aria-label={name}
+        onPress={() => router.push(`/product/${productId}`)}
+        style={styles.link}
+      >
         <Picture path={line.image} style={[styles.picture, qty === 0 && styles.faded]} />
       </Touchable>
       <View style={styles.words}>
@@ -77,9 +81,11 @@ export function CartLineCard({ line }: { line: CartLine }): ReactNode {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: space.md, paddingBottom: space.sm },
-  picture: { width: scale(104), height: scale(104), borderRadius: radius.control },
+  // On a narrow phone the picture gives way, so that the stepper and the bin fit side by side.
+  link: { width: scale(104), flexShrink: 1 },
+  picture: { aspectRatio: 1, borderRadius: radius.control },
   faded: { opacity: 0.4 },
-  words: { flex: 1 },
+  words: { flex: 1, minWidth: 176 },
   prices: { rowGap: 0 },
   struck: { textDecorationLine: 'line-through' },
   controls: { marginTop: 'auto', marginRight: -space.sm },

@@ -55,7 +55,9 @@ function Contents({ cart }: { cart: PricedCart }): ReactNode {
       {lines.map((line) => (
         <CartLineCard key={line.productId} line={line} />
       ))}
-      {canOrder && <Coupon coupon={cart.coupon} />}
+      {canOrder && (
+        <Coupon coupon={cart.coupon} productIds={cart.items.map((line) => line.productId)} />
+      )}
       {canOrder && <OrderSummary totals={cart} />}
     </>
   );

@@ -17,17 +17,23 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { useLocale } from '@/hooks/useLocale';
 import { useAppDispatch } from '@/hooks/useStore';
 import { saveCoupon } from '@/store/cart/saving';
+import { CouponChips } from './CouponChips';
 
 const CouponForm = CartInput.pick({ couponCode: true }).refine(({ couponCode }) => couponCode, {
   path: ['couponCode'],
   error: 'required',
 });
 
-export function Coupon({ coupon }: { coupon: CartCoupon | null }): ReactNode {
-  return coupon ? <EnteredCoupon coupon={coupon} /> : <CouponField />;
+interface Props {
+  coupon: CartCoupon | null;
+  productIds: string[];
 }
 
-function CouponField(): ReactNode {
+export function Coupon({ coupon, productIds }: Props): ReactNode {
+  return coupon ? <EnteredCoupon coupon={coupon} /> : <CouponField productIds={productIds} />;
+}
+
+function CouponField({ productIds }: Pick<Props, 'productIds'>): ReactNode {
   const { t } = useLocale();
   const dispatch = useAppDispatch();
   const isOnline = useIsOnline();
@@ -35,6 +41,10 @@ function CouponField(): ReactNode {
   const { submit, isSubmitting, error } = useSubmit(form, ({ couponCode }) =>
     dispatch(saveCoupon(couponCode)),
   );
+  const choose = (code: string): void => {
+    form.setValue('couponCode', code);
+    void submit();
+  };
 
   return (
     <Card style={styles.prompt}>
@@ -44,6 +54,7 @@ function CouponField(): ReactNode {
           {t('cart.coupon.prompt')}
         </Text>
       </Row>
+      {isOnline && <CouponChips productIds={productIds} onChoose={choose} />}
       <TextField
         control={form.control}
         name="couponCode"

@@ -1,7 +1,7 @@
 import { mostOf } from '@halbeej/core/cart/edits';
 import type { ProductCard } from '@halbeej/core/catalogue/card';
 import { packSizeIn } from '@halbeej/core/catalogue/packSize';
-import { formatPhone } from '@halbeej/core/values/digits';
+import { formatHelpline } from '@halbeej/core/shop/helpline';
 import { formatRupees } from '@halbeej/core/values/money';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
@@ -28,7 +28,7 @@ function CallBar(): ReactNode {
   const phone = useShop()?.supportPhone;
   const number = phone ? (
     <Text color="muted" align="center">
-      {t('catalogue.callUs', { phone: formatPhone(phone) })}
+      {t('catalogue.callUs', { phone: formatHelpline(phone) })}
     </Text>
   ) : null;
   return (

@@ -78,7 +78,6 @@ export function PackMix({ needed, packs }: Props): ReactNode {
         />
       ) : (
         <Button
-          variant="secondary"
           icon="checkmark"
           label={t('catalogue.land.added')}
           onPress={() => router.dismissTo('/cart')}

@@ -1,6 +1,7 @@
 import type { PricedCart } from '@halbeej/core/cart/api';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { AddressBox } from '@/components/addresses/AddressBox';
+import { AddressPicker } from '@/components/addresses/AddressPicker';
 import { CashLimitNotice } from '@/components/cart/CashLimitNotice';
 import { EmptyCart } from '@/components/cart/EmptyCart';
 import { OrderLines } from '@/components/orders/OrderLines';
@@ -31,7 +32,8 @@ export function CheckoutScreen(): ReactNode {
   const choices = useOrderChoices(cart);
   const { step } = useAppSelector(selectCheckout);
   const { place, problem, change, dismiss } = usePlaceOrder();
-  const { choice, request } = choices;
+  const { address, needsAddress, choice, request } = choices;
+  const [isPicking, setIsPicking] = useState(false);
 
   useEffect(() => () => void dispatch(checkoutChanged({ paymentFailed: false })), [dispatch]);
 
@@ -43,13 +45,20 @@ export function CheckoutScreen(): ReactNode {
       }}
       above={choice ? <Setback problem={problem} /> : <CashLimitNotice />}
     >
-      <Button
-        needsNetwork
-        label={t('checkout.place')}
-        disabled={!request}
-        loading={step !== undefined || query.isSaving}
-        onPress={() => request && place(request)}
-      />
+      {needsAddress ? (
+        <Button
+          label={t(address ? 'addresses.change' : 'addresses.add')}
+          onPress={() => setIsPicking(true)}
+        />
+      ) : (
+        <Button
+          needsNetwork
+          label={t('checkout.place')}
+          disabled={!request}
+          loading={step !== undefined || query.isSaving}
+          onPress={() => request && place(request)}
+        />
+      )}
     </ActionBar>
   );
 
@@ -59,6 +68,13 @@ export function CheckoutScreen(): ReactNode {
       <QueryState query={query} empty={<EmptyCart />}>
         {(loaded) => <Review cart={loaded} choices={choices} />}
       </QueryState>
+      {isPicking && (
+        <AddressPicker
+          selectedId={address?.id}
+          onSelect={({ id }) => dispatch(checkoutChanged({ addressId: id }))}
+          onClose={() => setIsPicking(false)}
+        />
+      )}
       {change && <CartChangedSheet change={change} onConfirm={place} onClose={dismiss} />}
     </Screen>
   );

@@ -10,6 +10,8 @@ import type { OrderRequest } from './usePlaceOrder';
 
 export interface OrderChoices {
   address: Address | undefined;
+  /** There is no address yet, or the shop does not deliver to this one. */
+  needsAddress: boolean;
   offered: PaymentChoice[];
   choice: PaymentChoice | undefined;
   /** Undefined until there is something that could be ordered. */
@@ -19,8 +21,8 @@ export interface OrderChoices {
 /** What the buyer chose, or else their default address and the first way to pay that is open. */
 export function useOrderChoices(cart: PricedCart | undefined): OrderChoices {
   const chosen = useAppSelector(selectCheckout);
-  const addresses = useAddressesQuery().data?.items ?? [];
-  const address = addresses.find(({ id }) => id === chosen.addressId) ?? addresses[0];
+  const addresses = useAddressesQuery().data?.items;
+  const address = addresses?.find(({ id }) => id === chosen.addressId) ?? addresses?.[0];
   const isUnserved = useDeliveryEstimate(address?.pin)?.etaDate === null;
 
   const offered: PaymentChoice[] = useCanPayOnline() ? ['cod', ...onlineMethods] : ['cod'];
@@ -31,5 +33,6 @@ export function useOrderChoices(cart: PricedCart | undefined): OrderChoices {
     cart?.items.length && address && choice && !isUnserved
       ? { addressId: address.id, choice, expectedTotalPaise: cart.totalPaise }
       : undefined;
-  return { address, offered, choice, request };
+  const needsAddress = addresses?.length === 0 || isUnserved;
+  return { address, needsAddress, offered, choice, request };
 }

@@ -57,7 +57,6 @@ export function usePlaceOrder(): Placing {
 
     const mustPay = choice !== 'cod' && order.status === 'pending_payment';
     if (mustPay) store.dispatch(checkoutChanged({ step: 'paying', choice }));
-    if (order.status === 'placed') toast(t('orders.placed'));
     moveOnTo(orderHref(order));
     if (mustPay) await payFor(order.id, choice);
   }

@@ -23,6 +23,9 @@ export function ArrivalLine({ order: { status, etaDate, events } }: Props): Reac
     return <IconLine icon="checkmark-circle-outline" text={text} />;
   }
   if (!isOpen(status)) return null;
+  if (status === 'out_for_delivery') {
+    return <IconLine icon="cube-outline" color="green" text={t('orders.arrivingSoon')} />;
+  }
   return (
     <IconLine
       icon="calendar-outline"

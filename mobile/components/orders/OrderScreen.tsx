@@ -19,6 +19,7 @@ import { OrderPayment } from './OrderPayment';
 import { OrderSection } from './OrderSection';
 import { OrderSummary } from './OrderSummary';
 import { OrderTimeline } from './OrderTimeline';
+import { Thanks } from './Thanks';
 import { useLiveOrder } from './useOrders';
 
 export function OrderScreen({ id }: { id: string }): ReactNode {
@@ -38,6 +39,7 @@ function Details({ order }: { order: Order }): ReactNode {
   const isMoneyTheNews = order.refunds.length > 0 || order.status === 'payment_failed';
   return (
     <>
+      {order.status === 'placed' && <Thanks order={order} />}
       <Card>
         <OrderHeading order={order} />
         <ArrivalLine order={order} />

@@ -12,7 +12,7 @@ export const cartErrors: RefusalStrings<typeof cartRefusals> = {
     coupon_beaten: 'You already have an offer as good as this coupon, or better.',
   },
   hi: {
-    call_to_order: 'यह सामान फ़ोन पर ऑर्डर होता है। इसे खोलकर कॉल करें।',
+    call_to_order: 'यह सामान फ़ोन पर ऑर्डर होता है। इसे खोलकर हमें फ़ोन करें।',
     product_withdrawn: 'यह सामान अब हमारे यहाँ नहीं बिकता।',
     coupon_unknown: 'ऐसा कोई कूपन नहीं है। कोड जाँच लें।',
     coupon_expired: 'इस कूपन की तारीख निकल चुकी है।',

@@ -19,7 +19,7 @@ export const generalErrors: RefusalStrings<General> = {
     busy: 'The shop is busy. Try again in a moment.',
   },
   hi: {
-    timeout: 'सर्वर से जवाब नहीं आया। फिर से कोशिश करें।',
+    timeout: 'दुकान से जवाब नहीं आया। फिर से कोशिश करें।',
     unreachable: 'कनेक्ट नहीं हो पा रहा। सिग्नल देखकर फिर से कोशिश करें।',
     malformed: 'इसमें कुछ गलती है। जाँचकर फिर से कोशिश करें।',
     signed_out: 'फिर से साइन इन करें।',

@@ -16,11 +16,11 @@ export const rentalErrors: RefusalStrings<typeof rentalRefusals> = {
   },
   hi: {
     rental_too_soon: 'बुकिंग आने वाले कल से या उसके बाद ही शुरू हो सकती है।',
-    rental_ends_before_start: 'आख़िरी दिन पहले दिन से पहले नहीं हो सकता।',
+    rental_ends_before_start: 'आखिरी दिन पहले दिन से पहले नहीं हो सकता।',
     rental_too_long: `एक बार में ज़्यादा से ज़्यादा ${MAX_RENTAL_DAYS} दिन की बुकिंग हो सकती है।`,
     rental_days_taken: 'इनमें से कुछ दिन पहले से बुक हैं। दूसरे दिन चुनें।',
     rental_price_changed: 'किराया बदल गया है। अब कुल {{totalPaise}} है।',
-    rental_moved: 'इस बीच यह बुकिंग बदल गई है। इसकी स्थिति देख लें।',
+    rental_moved: 'इस बीच यह बुकिंग बदल गई है। इसे दोबारा देख लें।',
     rental_lapsed: 'इसका पहला दिन आ चुका है, इसलिए अब यह पक्की नहीं हो सकती।',
     listing_has_rentals: 'इस मशीन की बुकिंग हो चुकी है, इसलिए सप्लायर नहीं बदल सकता। नई मशीन जोड़ें।',
   },
