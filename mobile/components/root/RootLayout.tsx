@@ -1,5 +1,5 @@
 import { useFonts } from 'expo-font';
-import { Stack } from 'expo-router';
+import { Stack, usePathname } from 'expo-router';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { Fragment, type ReactNode, useEffect } from 'react';
@@ -10,13 +10,22 @@ import { fonts } from '@/constants/fonts';
 import { colors } from '@/constants/theme';
 import { useHome } from '@/hooks/useHome';
 import { useShop } from '@/hooks/useShop';
+import { useUser } from '@/hooks/useUser';
 import { useFreshStart } from './useFreshStart';
 
-/** Sends Home's requests while the fonts load, so that they travel while the screens are built. */
-function HomeHeadStart(): ReactNode {
+function HomeRequests(): ReactNode {
   useHome();
   useShop();
   return null;
+}
+
+/**
+ * Asks for a guest's Home while the fonts load, so that it travels while the screens are built.
+ * A buyer's is on the phone already, and their session must not end before there is a navigator.
+ */
+function HomeHeadStart(): ReactNode {
+  const isGuest = !useUser();
+  return usePathname() === '/' && isGuest && <HomeRequests />;
 }
 
 function Screens(): ReactNode {
