@@ -5,7 +5,8 @@ import { readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { testLogins } from '@halbeej/dev-server/demo/logins';
 
-const ANDROID_MAX_BYTES = 9_000_000;
+/** Bytecode and assets, with about 3% of room. Raise a limit only for something worth its download. */
+const MAX_BYTES = { android: 6_960_000, ios: 5_870_000 };
 
 const project = join(import.meta.dirname, '../mobile');
 const output = join(project, '.cache/phones');
@@ -33,7 +34,7 @@ const devOnlyText = [
 ];
 const { fileMetadata } = JSON.parse(read('metadata.json').toString());
 
-for (const platform of ['android', 'ios']) {
+for (const [platform, maxBytes] of Object.entries(MAX_BYTES)) {
   const { bundle, assets }: { bundle: string; assets: { path: string }[] } = fileMetadata[platform];
   const { sources }: { sources: string[] } = JSON.parse(read(`${bundle}.map`).toString());
 
@@ -50,5 +51,5 @@ for (const platform of ['android', 'ios']) {
   const files = new Set([bundle, ...assets.map(({ path }) => path)]);
   const bytes = [...files].reduce((sum, file) => sum + statSync(join(output, file)).size, 0);
   console.log(`${platform}: ${(bytes / 1e6).toFixed(2)} MB, with no stand-in or test login`);
-  if (platform === 'android') assert(bytes <= ANDROID_MAX_BYTES, 'The Android export is too large');
+  assert(bytes <= maxBytes, `The ${platform} export is ${bytes - maxBytes} bytes over its limit`);
 }
