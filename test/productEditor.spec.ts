@@ -1,13 +1,10 @@
 import { expect, test } from './support/journey';
 import { newProduct } from './support/products';
 import { button, shown } from './support/shopping';
+import { fill, upload } from './support/staffSteps';
 
 const box = (page, name) => page.getByRole('textbox', { name, exact: true });
 const chip = (page, name) => page.getByRole('dialog').getByRole('checkbox', { name });
-
-async function fill(page, values: Record<string, string>) {
-  for (const [name, text] of Object.entries(values)) await box(page, name).fill(text);
-}
 
 async function save(page) {
   await button(page, 'Save').click();
@@ -27,9 +24,7 @@ test('staff add a product, mend its errors at the fields, and add a second pack'
   await chip(page, 'Cotton').click();
   await chip(page, 'Green label').click();
   await button(page, 'Add a specification').click();
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Add picture').click();
-  await (await chooser).setFiles('mobile/assets/images/logo.png');
+  await upload(page, 'Add picture', 'mobile/assets/images/logo.png');
   await fill(page, {
     'Name (English)': 'Karanj oil',
     'Name (Hindi)': 'करंज का तेल',
@@ -57,6 +52,7 @@ test('staff add a product, mend its errors at the fields, and add a second pack'
   await save(page);
 
   await button(page, 'Add a pack size: Karanj oil').click();
+  await expect(box(page, 'Pack size')).toBeInViewport();
   await fill(page, { 'Pack size': '5 L', Price: '90', MRP: '90' });
   await save(page);
   const [, { id }] = (await staff.get('/staff/products?query=karanj')).items;

@@ -1,8 +1,8 @@
-import { readFile } from 'node:fs/promises';
 import { expect, test } from './support/journey';
 import { newProduct } from './support/products';
 import { button, shown } from './support/shopping';
 import { csvRecords } from './support/spreadsheets';
+import { choose, csvFile, downloaded, upload } from './support/staffSteps';
 
 test.use({ shop: 'empty' });
 
@@ -13,25 +13,6 @@ P1;Garden pea;Seed;Rs. 450/-
 S1;Knapsack sprayer;Tools;1,250
 X1;Sickle;Tools;2,4`;
 
-async function chooseFile(page, label, text) {
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, label).click();
-  await (
-    await chooser
-  ).setFiles({ name: 'rates.csv', mimeType: 'text/csv', buffer: Buffer.from(text) });
-}
-
-async function choose(page, label, option) {
-  await page.getByRole('button', { name: `${label}:` }).click();
-  await page.getByRole('radio', { name: option }).click();
-}
-
-async function downloaded(page, label) {
-  const download = page.waitForEvent('download');
-  await button(page, label).click();
-  return readFile(await (await download).path());
-}
-
 test("staff match, preview and import a dealer's file, then export the shop", async ({
   app,
   page,
@@ -41,10 +22,10 @@ test("staff match, preview and import a dealer's file, then export the shop", as
   await app.signIn('staff');
   await page.setViewportSize({ width: 1280, height: 800 });
   await app.open('/staff/import');
-  await chooseFile(page, 'Choose a file', 'name,price');
+  await upload(page, 'Choose a file', csvFile('name,price'));
   await expect(page.getByRole('alert')).toContainText('needs a header row with products');
 
-  await chooseFile(page, 'Choose a file', priceList);
+  await upload(page, 'Choose a file', csvFile(priceList));
   await choose(page, 'Name (English)', 'Maal');
   await choose(page, 'Tools', 'Farm machinery');
   await page.getByRole('textbox', { name: 'Brand' }).fill('Gupta');
@@ -86,13 +67,18 @@ test('a refused row is explained in Hindi', async ({ app, page }) => {
   await app.open('/staff/import');
   await expect(button(page, 'फ़ाइल चुनें')).toBeVisible();
   await app.checkScreen('import-hi');
-  await chooseFile(page, 'फ़ाइल चुनें', 'नाम,श्रेणी,कंपनी,दाम\nमटर,बीज,बलराम,४५०\n????,बीज,बलराम,90');
+  await upload(
+    page,
+    'फ़ाइल चुनें',
+    csvFile('नाम,श्रेणी,कंपनी,दाम\nमटर,बीज,बलराम,४५०\n????,बीज,बलराम,90\n????,बीज,बलराम,95'),
+  );
   await expect(shown(page, 'कॉलम मिलाएँ')).toBeVisible();
   await app.checkScreen('import-match-hi');
   await button(page, 'बदलाव देखें').click();
   await expect(shown(page, 'लाइन 3').locator('..')).toContainText('अक्षर बिगड़ गए हैं');
+  await expect(shown(page, 'लाइन 4 में भी')).toBeVisible();
   await app.checkScreen('import-preview-hi');
-  await button(page, '1 सेव करें').click();
+  await button(page, '1 सामान सेव करें').click();
   await expect(shown(page, 'फ़ाइल का सामान सेव हो गया।')).toBeVisible();
 
   await app.open('/staff/export');

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useAskForName } from '@/components/auth/useAskForName';
 import { useCartUpkeep } from '@/components/cart/useCartUpkeep';
 import { useLostOrderWatch } from '@/components/checkout/useLostOrderWatch';
-import { useRoundFirst } from '@/components/courier/useRoundFirst';
+import { useWorkFirst } from '@/components/navigation/useWorkFirst';
 import { usePush } from '@/components/notifications/usePush';
 import { useOpenPaymentWatch } from '@/components/payments/useOrderPayment';
 import { useAccountSync } from '@/hooks/useAccountSync';
@@ -18,7 +18,7 @@ export function Background(): ReactNode {
   useLostOrderWatch();
   useOpenPaymentWatch();
   usePush();
-  useRoundFirst();
+  useWorkFirst();
   useReadAhead();
   return null;
 }

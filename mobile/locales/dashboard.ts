@@ -86,7 +86,7 @@ export const dashboard = strings({
       waiting_invoices: 'रुके हुए बिल',
       low_stock: 'कम स्टॉक वाला सामान',
       no_gst: 'बिना GST जानकारी का सामान',
-      missing_hindi: 'बिना हिंदी वाला सामान',
+      missing_hindi: 'बिना हिन्दी वाला सामान',
     },
     cash: {
       title: 'डिलीवरी वालों के पास नकद',

@@ -38,7 +38,7 @@ export const help = strings({
       topicHint: 'एक विषय के सवाल साथ में दिखते हैं।',
       question: 'सवाल',
       answer: 'जवाब',
-      noHindi: 'हिंदी नहीं है',
+      noHindi: 'हिन्दी नहीं है',
       moveUp: 'ऊपर करें: {{name}}',
       moveDown: 'नीचे करें: {{name}}',
       remove: 'सवाल हटाएँ',

@@ -13,6 +13,7 @@ export const team = strings({
       'A courier sees only the parcels given to them. Staff can see and change everything.',
     you: '{{name}} (you)',
     unnamed: 'No name yet',
+    parcels: 'See their parcels',
     remove: 'Remove from team',
     removeTitle: 'Remove {{name}} from the team?',
     removeMessage: 'Their access ends at once, so give any parcels that they hold to someone else.',
@@ -30,6 +31,7 @@ export const team = strings({
     unnamed: 'अभी नाम नहीं है',
     remove: 'टीम से हटाएँ',
     removeTitle: '{{name}} को टीम से हटाएँ?',
+    parcels: 'इनके पार्सल देखें',
     removeMessage: 'उन्हें दुकान का काम दिखना अभी बंद हो जाएगा। उनके पास पार्सल हों तो किसी और को सौंप दें।',
   },
 });

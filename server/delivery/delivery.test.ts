@@ -199,6 +199,13 @@ describe('a courier', () => {
     expect(await round()).toMatchObject({ collectedTodayPaise: 19_900, cashInHandPaise: 0 });
   });
 
+  it('has their open parcels found on the board by their number', async () => {
+    const [delivered, open] = [await onTheRoad(), await onTheRoad()];
+    await enter(delivered, delivered.deliveryOtp);
+    const { items } = await staff.get(`/staff/orders?query=${courier.phone.slice(3)}`);
+    expect(items).toMatchObject([{ id: open.id }]);
+  });
+
   it('who loses the role stays listed while they hold cash, and gets no more parcels', async () => {
     const order = await onTheRoad();
     await enter(order, order.deliveryOtp);

@@ -37,8 +37,10 @@ function inView(view: BoardView, now: Date): SQL {
 function matching(query: string): SQL {
   const phone = parsePhone(query);
   if (!phone) return eq(orders.number, parseOrderNumber(query) ?? query);
+  const owner = sql`(select ${users.id} from ${users} where ${users.phone} = ${phone})`;
   return amongFew(
-    sql`${orders.userId} = (select ${users.id} from ${users} where ${users.phone} = ${phone})`,
+    sql`${orders.userId} = ${owner}`,
+    sql`${orders.courierId} = ${owner} and ${stillOpen}`,
     sql`${orders.addressSnapshot} ->> 'phone' = ${phone}`,
   );
 }

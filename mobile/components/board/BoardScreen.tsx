@@ -17,9 +17,15 @@ import { BulkBar } from './BulkBar';
 import { StaffCodeSheet } from './StaffCodeSheet';
 import { useBulkReport } from './useBulkReport';
 
-export function BoardScreen({ status }: { status?: string }): ReactNode {
+export function BoardScreen({
+  status,
+  phone = '',
+}: {
+  status?: string;
+  phone?: string;
+}): ReactNode {
   const { t } = useLocale();
-  const [typed, setTyped] = useState('');
+  const [typed, setTyped] = useState(phone);
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const [deliveringId, setDeliveringId] = useState<string>();
   const [report, reportSheet] = useBulkReport();
@@ -45,7 +51,7 @@ export function BoardScreen({ status }: { status?: string }): ReactNode {
   const show = (view: Shown): void => {
     setTyped('');
     select([]);
-    router.setParams({ status: view });
+    router.setParams({ status: view, phone: undefined });
   };
 
   return (

@@ -4,10 +4,9 @@ import { formatRupees } from '@halbeej/core/values/money';
 import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '@/components/ui/Card';
+import { FigureTiles } from '@/components/dashboard/FigureTiles';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryState } from '@/components/ui/QueryState';
-import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
@@ -98,20 +97,7 @@ function Totals({ round }: { round: Round }): ReactNode {
     { label: t('courier.collectedToday'), figure: formatRupees(round.collectedTodayPaise) },
     { label: t('courier.cashInHand'), figure: formatRupees(round.cashInHandPaise) },
   ];
-  return (
-    <Row style={styles.tiles}>
-      {tiles.map(({ label, figure }) => (
-        <Card key={label} variant="cream" style={styles.tile}>
-          <Text variant="caption" color="muted" align="center">
-            {label}
-          </Text>
-          <Text variant="price" color="brown" align="center">
-            {figure}
-          </Text>
-        </Card>
-      ))}
-    </Row>
-  );
+  return <FigureTiles tiles={tiles} />;
 }
 
 function VillageHeading({ village }: { village: Village<Parcel> }): ReactNode {
@@ -126,7 +112,5 @@ function VillageHeading({ village }: { village: Village<Parcel> }): ReactNode {
 const styles = StyleSheet.create({
   content: { padding: layout.gutter },
   header: { gap: space.md },
-  tiles: { alignItems: 'stretch' },
-  tile: { flexGrow: 1, flexShrink: 1, gap: 0, paddingHorizontal: space.sm },
   village: { marginTop: space.xl },
 });

@@ -37,8 +37,10 @@ export function StartAllBar({ ids }: { ids: string[] }): ReactNode {
   const [isAsking, setIsAsking] = useState(false);
   const label = t('courier.startAll.button', { number: ids.length });
   return (
-    <ActionBar>
-      <Button needsNetwork label={label} onPress={() => setIsAsking(true)} />
+    <>
+      <ActionBar>
+        <Button needsNetwork label={label} onPress={() => setIsAsking(true)} />
+      </ActionBar>
       {isAsking && (
         <ConfirmDialog
           icon="bicycle-outline"
@@ -49,6 +51,6 @@ export function StartAllBar({ ids }: { ids: string[] }): ReactNode {
           onClose={() => setIsAsking(false)}
         />
       )}
-    </ActionBar>
+    </>
   );
 }

@@ -1,4 +1,5 @@
 import type { Role } from '@halbeej/core/accounts/api';
+import { packSizeIn } from '@halbeej/core/catalogue/packSize';
 import { stockReasonLabels } from '@halbeej/core/catalogue/stockMovement';
 import type { HistoryEntry } from '@halbeej/core/history/api';
 import { isKnownReason } from '@halbeej/core/orders/reasons';
@@ -46,10 +47,13 @@ function why({ kind, reason }: HistoryEntry, { t, local }: Locale): string | nul
   return label ? local(label) : null;
 }
 
-function subjectOf({ kind, subject, packSize }: HistoryEntry, { t, local }: Locale): string {
+function subjectOf(
+  { kind, subject, packSize }: HistoryEntry,
+  { t, local, language }: Locale,
+): string {
   if (!subject) return t('history.deletedAccount');
   if (kind === 'order') return t('history.order', { number: subject.en });
-  return [local(subject), packSize].filter(Boolean).join(', ');
+  return [local(subject), packSize && packSizeIn(packSize, language)].filter(Boolean).join(', ');
 }
 
 export function HistoryRow({
@@ -72,7 +76,7 @@ export function HistoryRow({
           <Text variant="strong">{whatChanged(entry, locale)}</Text>
           {reasons ? <Text>{reasons}</Text> : null}
           <Text variant="caption" color="muted">
-            {dates.dateTime(entry.at)} · {entry.by ?? locale.t('history.noAuthor')}
+            {[dates.dateTime(entry.at), entry.by].filter(Boolean).join(' · ')}
           </Text>
         </View>
         {onPress && <Icon name="chevron-forward" size={16} color="muted" />}

@@ -1,4 +1,5 @@
 import type { StaffProductRow } from '@halbeej/core/catalogue/api';
+import { packSizeIn } from '@halbeej/core/catalogue/packSize';
 import { formatRupees } from '@halbeej/core/values/money';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -18,7 +19,7 @@ interface Props {
 }
 
 export function ProductPicker({ onPick, onClose }: Props): ReactNode {
-  const { t, local } = useLocale();
+  const { t, local, language } = useLocale();
   const [typed, setTyped] = useState('');
   const products = useStaffProductsInfiniteQuery({ query: { query: useDebounced(typed.trim()) } });
   return (
@@ -39,7 +40,11 @@ export function ProductPicker({ onPick, onClose }: Props): ReactNode {
             <View>
               <Text variant="label">{local(product.name)}</Text>
               <Text variant="caption" color="muted">
-                {[product.brand, product.packSize, formatRupees(product.salePricePaise)]
+                {[
+                  product.brand,
+                  packSizeIn(product.packSize, language),
+                  formatRupees(product.salePricePaise),
+                ]
                   .filter(Boolean)
                   .join(' · ')}
               </Text>

@@ -1,5 +1,6 @@
 import { SECOND } from '@halbeej/core/values/time';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
+import { EditProductSheet } from '@/components/productEditor/ProductSheets';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
@@ -10,6 +11,7 @@ import { WaitingInvoices } from './WaitingInvoices';
 
 export function InvoicesScreen(): ReactNode {
   const { t } = useLocale();
+  const [editedId, setEditedId] = useState<string>();
   const invoices = useInvoicesInfiniteQuery({ query: {} });
   const { data: waiting } = useWaitingInvoicesQuery(undefined, {
     pollingInterval: 5 * SECOND,
@@ -27,7 +29,9 @@ export function InvoicesScreen(): ReactNode {
       <PagedList
         query={invoices}
         skeletonHeight={66}
-        header={waiting && waiting.orders > 0 && <WaitingInvoices {...waiting} />}
+        header={
+          waiting && waiting.orders > 0 && <WaitingInvoices {...waiting} onEdit={setEditedId} />
+        }
         renderItem={(invoice) => <InvoiceRow invoice={invoice} />}
         empty={
           !waitingCount && (
@@ -39,6 +43,9 @@ export function InvoicesScreen(): ReactNode {
           )
         }
       />
+      {editedId && (
+        <EditProductSheet id={editedId} startAt="hsn" onClose={() => setEditedId(undefined)} />
+      )}
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { packSizeIn } from '@halbeej/core/catalogue/packSize';
 import type { WaitingInvoices as Waiting } from '@halbeej/core/invoices/api';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -7,8 +8,13 @@ import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { useLocale } from '@/hooks/useLocale';
 
-export function WaitingInvoices({ orders, lacksSeller, products }: Waiting): ReactNode {
-  const { t, local } = useLocale();
+export function WaitingInvoices({
+  orders,
+  lacksSeller,
+  products,
+  onEdit,
+}: Waiting & { onEdit: (productId: string) => void }): ReactNode {
+  const { t, local, language } = useLocale();
   const router = useRouter();
   if (!lacksSeller && products.length === 0)
     return <Notice tone="blue" text={t('invoices.issuing')} />;
@@ -26,9 +32,9 @@ export function WaitingInvoices({ orders, lacksSeller, products }: Waiting): Rea
         {products.map(({ id, name, packSize, orders: count }) => (
           <PanelRow
             key={id}
-            title={[local(name), packSize].filter(Boolean).join(', ')}
+            title={[local(name), packSizeIn(packSize, language)].filter(Boolean).join(', ')}
             hint={t('invoices.productHint', { count })}
-            onPress={() => router.dismissTo(`/staff/products?flag=no_gst&edit=${id}`)}
+            onPress={() => onEdit(id)}
           />
         ))}
       </View>

@@ -27,7 +27,7 @@ export function StaffOfferCard({ offer, onEdit, onEnd }: Props): ReactNode {
   const dates = useDates();
   const phase = phaseOf(offer, useNow(SECOND));
   const days = daysOf(offer);
-  const percent = t('catalogue.percentOff', { percent: offer.discountPct });
+  const percent = `${offer.discountPct}%`;
   return (
     <StaffCard
       title={local(offer.title)}

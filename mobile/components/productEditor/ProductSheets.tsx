@@ -12,12 +12,13 @@ import {
 } from '@/store/endpoints/staffProducts';
 import { DetailFields } from './DetailFields';
 import { anotherPackOf, ProductForm, type ProductValues, productValues } from './productForm';
-import { SellingFields } from './SellingFields';
+import { SellingFields, type StartField } from './SellingFields';
 
 interface Props {
   title: string;
   values: ProductValues;
   stored?: StaffProduct;
+  startAt?: StartField;
   readLatest?: () => Promise<ProductValues>;
   onSave: (product: NewProduct, version: number) => Promise<unknown>;
   onClose: () => void;
@@ -25,7 +26,7 @@ interface Props {
 
 type OfProduct = Pick<Props, 'onClose'> & { id: string };
 
-function ProductSheet({ values, stored, onSave, ...sheet }: Props): ReactNode {
+function ProductSheet({ values, stored, startAt, onSave, ...sheet }: Props): ReactNode {
   const form = useZodForm(ProductForm, values);
   return (
     <VersionedEditorSheet
@@ -34,7 +35,7 @@ function ProductSheet({ values, stored, onSave, ...sheet }: Props): ReactNode {
       refusedAt={{ sku_taken: 'sku', unknown_picture: 'images' }}
       onSave={(product) => onSave(product, form.getValues('version'))}
     >
-      <SellingFields control={form.control} stored={stored} />
+      <SellingFields control={form.control} stored={stored} startAt={startAt} />
       <DetailFields control={form.control} />
     </VersionedEditorSheet>
   );
@@ -53,7 +54,11 @@ export function NewProductSheet({ onClose }: Pick<Props, 'onClose'>): ReactNode 
   );
 }
 
-export function EditProductSheet({ id, onClose }: OfProduct): ReactNode {
+export function EditProductSheet({
+  id,
+  startAt,
+  onClose,
+}: OfProduct & Pick<Props, 'startAt'>): ReactNode {
   const { t } = useLocale();
   const params = { id };
   const query = useStaffProductQuery({ params });
@@ -65,6 +70,7 @@ export function EditProductSheet({ id, onClose }: OfProduct): ReactNode {
         <ProductSheet
           {...sheet}
           stored={stored}
+          startAt={startAt}
           values={productValues(stored)}
           readLatest={() => query.refetch().unwrap().then(productValues)}
           onSave={(product, version) => edit({ params, body: { ...product, version } }).unwrap()}
@@ -90,7 +96,9 @@ export function NewPackSheet({ id, onClose }: OfProduct): ReactNode {
   };
   return (
     <QuerySheet {...sheet} query={query}>
-      {(first) => <ProductSheet {...sheet} values={anotherPackOf(first)} onSave={save} />}
+      {(first) => (
+        <ProductSheet {...sheet} startAt="packSize" values={anotherPackOf(first)} onSave={save} />
+      )}
     </QuerySheet>
   );
 }

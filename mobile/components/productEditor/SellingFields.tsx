@@ -20,13 +20,18 @@ import { OnHandPill } from './OnHandPill';
 import type { ProductControl } from './productForm';
 import { StockSheet } from './StockSheet';
 
+/** The field that staff came to fill in, where it lies below the first screenful. */
+export type StartField = 'packSize' | 'hsn';
+
 /** What a product needs before it can be sold and invoiced. */
 export function SellingFields({
   control,
   stored,
+  startAt,
 }: {
   control: ProductControl;
   stored?: StaffProduct;
+  startAt?: StartField;
 }): ReactNode {
   const { t, local } = useLocale();
   const categories = useOptions(categoryLabels);
@@ -61,6 +66,7 @@ export function SellingFields({
         <TextField
           control={control}
           name="packSize"
+          autoFocus={startAt === 'packSize'}
           label={local(labels.pack_size)}
           hint={t('productEditor.packHint')}
           autoCapitalize="none"
@@ -85,7 +91,13 @@ export function SellingFields({
       </Pair>
       <Field hint={t('productEditor.taxHint')}>
         <Pair>
-          <TextField control={control} name="hsn" label={local(labels.hsn)} inputMode="numeric" />
+          <TextField
+            control={control}
+            name="hsn"
+            autoFocus={startAt === 'hsn'}
+            label={local(labels.hsn)}
+            inputMode="numeric"
+          />
           <NumberField control={control} name="gstRatePct" label={local(labels.gst_rate)} />
         </Pair>
       </Field>

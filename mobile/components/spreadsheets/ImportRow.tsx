@@ -1,18 +1,19 @@
 import { categoryLabels } from '@halbeej/core/catalogue/categories';
 import { packSizeIn } from '@halbeej/core/catalogue/packSize';
-import type { ImportReport, RowPreview } from '@halbeej/core/spreadsheets/api';
+import type { RowPreview } from '@halbeej/core/spreadsheets/api';
 import { explain } from '@halbeej/core/spreadsheets/causes';
 import { type Column, columnLabels } from '@halbeej/core/spreadsheets/columns';
 import { cropLabels, soilLabels } from '@halbeej/core/values/farming';
 import { formatRupees, groupDigits, parseRupees } from '@halbeej/core/values/money';
 import type { Vocabulary } from '@halbeej/core/values/vocabulary';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { LinkText } from '@/components/ui/LinkText';
+import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { colors, scale, space } from '@/constants/theme';
 import { type Locale, useLocale } from '@/hooks/useLocale';
-
-export type RefusedRow = ImportReport['refused'][number];
+import type { RefusedRows } from './refusals';
 
 const vocabularies: Partial<Record<Column, Vocabulary>> = {
   category: categoryLabels,
@@ -58,8 +59,30 @@ function Outcome({ item }: { item: RowPreview }): ReactNode {
   );
 }
 
-export function ImportRow({ item }: { item: RowPreview | RefusedRow }): ReactNode {
+function Refusal({ item }: { item: RefusedRows }): ReactNode {
   const { t, language } = useLocale();
+  const [listed, setListed] = useState(10);
+  const count = item.laterRows.length;
+  const rows = item.laterRows.slice(0, listed).join(', ') + (count > listed ? '…' : '');
+  return (
+    <>
+      <Text>{explain(item, language)}</Text>
+      {count > 0 && (
+        <Text color="muted">
+          {t('spreadsheets.likewise', { count, number: groupDigits(count), rows })}
+        </Text>
+      )}
+      {count > listed && (
+        <Row>
+          <LinkText label={t('common.showMore')} onPress={() => setListed(listed * 10)} />
+        </Row>
+      )}
+    </>
+  );
+}
+
+export function ImportRow({ item }: { item: RowPreview | RefusedRows }): ReactNode {
+  const { t } = useLocale();
   const isRefused = 'cause' in item;
   return (
     <View accessible style={styles.row}>
@@ -67,7 +90,7 @@ export function ImportRow({ item }: { item: RowPreview | RefusedRow }): ReactNod
         {t('spreadsheets.row', { row: item.row })}
       </Text>
       <View style={styles.words}>
-        {isRefused ? <Text>{explain(item, language)}</Text> : <Outcome item={item} />}
+        {isRefused ? <Refusal key={item.row} item={item} /> : <Outcome item={item} />}
       </View>
     </View>
   );

@@ -61,7 +61,12 @@ export function ValueChoices({
           label={local(labels.category)}
           options={[{ value: '', label: t('spreadsheets.noDefault') }, ...categories]}
         />
-        <TextField control={control} name="defaults.brand" label={local(labels.brand)} />
+        <TextField
+          control={control}
+          name="defaults.brand"
+          label={local(labels.brand)}
+          hint={layout.columns.brand ? undefined : t('spreadsheets.noBrand')}
+        />
       </Pair>
       <Pair>
         <TextField
@@ -73,6 +78,7 @@ export function ValueChoices({
           control={control}
           name="defaults.stock"
           label={local(labels.stock)}
+          hint={layout.columns.stock ? undefined : t('spreadsheets.noStock')}
           inputMode="numeric"
         />
       </Pair>

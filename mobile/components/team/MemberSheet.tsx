@@ -1,5 +1,6 @@
 import { type Member, RoleGrant } from '@halbeej/core/team/api';
 import { formatPhone } from '@halbeej/core/values/digits';
+import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { ConfirmDialog } from '@/components/ui/Dialog';
 import { ChipsField } from '@/components/ui/form/ChipsField';
@@ -28,6 +29,10 @@ export function MemberSheet({
     label: t(`team.roles.${value}`),
   }));
   const save = (body: RoleGrant): Promise<Member> => setRole({ body }).unwrap();
+  const showParcels = ({ phone }: Member): void => {
+    onClose();
+    router.dismissTo({ pathname: '/staff/orders', params: { phone: phone.slice(-10) } });
+  };
 
   return (
     <EditorSheet title={name ?? t('team.add')} form={form} onSave={save} onClose={onClose}>
@@ -57,6 +62,9 @@ export function MemberSheet({
         options={roles}
         choose="one"
       />
+      {member?.role === 'courier' && (
+        <LinkText chevron label={t('team.parcels')} onPress={() => showParcels(member)} />
+      )}
       {member && (
         <LinkText color="red" label={t('team.remove')} onPress={() => setIsRemoving(true)} />
       )}

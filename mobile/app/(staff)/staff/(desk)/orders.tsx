@@ -3,6 +3,6 @@ import type { ReactNode } from 'react';
 import { BoardScreen } from '@/components/board/BoardScreen';
 
 export default function BoardRoute(): ReactNode {
-  const { status } = useLocalSearchParams<{ status?: string }>();
-  return <BoardScreen status={status} />;
+  const { status, phone } = useLocalSearchParams<{ status?: string; phone?: string }>();
+  return <BoardScreen key={phone} status={status} phone={phone} />;
 }
