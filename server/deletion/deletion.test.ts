@@ -14,6 +14,7 @@ import { newProduct } from '../../test/support/products';
 import { openRecharge } from '../../test/support/recharges';
 import { askToRent, moveRental, newListing } from '../../test/support/rentals';
 import { saveShopDetails } from '../../test/support/shopDetails';
+import { tablesHolding } from '../../test/support/tablesHolding';
 
 const server = await payingShop({ uic: new UicStandIn() });
 const { staff, payments } = server;
@@ -115,7 +116,7 @@ test('a courier leaves only after delivering their parcels and handing in the ca
   expect(await blockersOf(courier)).toEqual(['cash_in_hand']);
   await staff.post(`/staff/couriers/${courier.id}/cash`, { amountPaise: 600_00 });
   await courier.delete('/me');
-  expect(await tablesHolding([courier.id, courier.phone])).toEqual([]);
+  expect(await tablesHolding(server, [courier.id, courier.phone])).toEqual([]);
 });
 
 test('the last staff account cannot be deleted', async () => {

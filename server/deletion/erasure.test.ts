@@ -15,6 +15,7 @@ import { newProduct } from '../../test/support/products';
 import { paidRecharge } from '../../test/support/recharges';
 import { askToRent, moveRental, newListing } from '../../test/support/rentals';
 import { saveShopDetails } from '../../test/support/shopDetails';
+import { tablesHolding } from '../../test/support/tablesHolding';
 import { TEXT_DELIVERY_CODE } from '../delivery/code';
 import { SEND_PUSH } from '../notifications/push';
 
@@ -31,23 +32,6 @@ const seed = await newProduct(server, {
 
 const report = (buyer, { id }, text) =>
   buyer.post('/tickets', { about: { kind: 'order', id }, problem: 'other', text });
-
-/** The tables, in any schema, where some row holds one of these texts. */
-async function tablesHolding(texts) {
-  const tables = await server.sql(
-    `select format('%I.%I', schemaname, tablename) as name from pg_tables
-     where schemaname not in ('pg_catalog', 'information_schema') order by 1`,
-  );
-  const patterns = texts.map((text) => `%${text}%`);
-  const holding = [];
-  for (const { name } of tables) {
-    const rows = await server.sql(`select from ${name} as row where row::text ilike any($1)`, [
-      patterns,
-    ]);
-    if (rows.length > 0) holding.push(name.replace('public.', ''));
-  }
-  return holding;
-}
 
 test('no table holds a deleted buyer’s details, the tax records stand, and the number starts afresh', async () => {
   const buyer = await newPerson(server, 'buyer', 'Zorawar चौहान');
@@ -129,7 +113,7 @@ test('no table holds a deleted buyer’s details, the tax records stand, and the
     };
   };
   const before = await books();
-  expect(await tablesHolding(details)).toEqual([
+  expect(await tablesHolding(server, details)).toEqual([
     'addresses',
     'devices',
     'notifications',
@@ -151,16 +135,16 @@ test('no table holds a deleted buyer’s details, the tax records stand, and the
   push.collect(device);
 
   expect(await buyer.delete('/me')).toMatchObject({ id: buyer.id, phone: buyer.phone });
-  expect(await tablesHolding(details)).toEqual([]);
+  expect(await tablesHolding(server, details)).toEqual([]);
   expect(
     await server.sql(
       'select from uics union all select from recharges where sealed_number is not null',
     ),
   ).toEqual([]);
   // That a role was granted stays in the history, under an id that now leads nowhere.
-  expect(await tablesHolding([buyer.id])).toEqual(['changes']);
+  expect(await tablesHolding(server, [buyer.id])).toEqual(['changes']);
   await server.passTime(DAY);
-  expect(await tablesHolding(details)).toEqual([]);
+  expect(await tablesHolding(server, details)).toEqual([]);
   expect([...push.collect(device), ...server.sms.sentTo(buyer.phone)]).toEqual([]);
   for (const list of ['orders', 'rentals', 'recharges', 'refunds', 'history', 'dashboard']) {
     expect(JSON.stringify(await staff.get(`/staff/${list}`)), list).not.toContain(digits);

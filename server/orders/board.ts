@@ -12,7 +12,7 @@ import { isOneOf } from '../platform/columns';
 import { type Db, only } from '../platform/database';
 import { toPage } from '../platform/paging';
 import { found } from '../platform/refusal';
-import { contactOf, dated, eventsWithAuthors, toReply, wholeOrder } from './read';
+import { contactOf, eventsWithAuthors, toReply, wholeOrder } from './read';
 import { refundablePaise } from './refund';
 import { orders } from './tables';
 
@@ -60,7 +60,7 @@ async function readOrders(
     ...order,
     ...toReply({ ...order, deliveryOtp: null }),
     courier: order.courier,
-    events: order.events.map(dated),
+    events: order.events,
     isOverdue: isOpen(order.status) && order.etaDate < istDate(now),
     codeTriesLeft: codeTriesLeft(order),
     refundablePaise: refundablePaise(order),

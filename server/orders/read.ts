@@ -1,54 +1,42 @@
 import type { Page, PageQuery } from '@halbeej/core/api/paging';
-import type { Order, OrderLine } from '@halbeej/core/orders/api';
-import type { StaffOrder } from '@halbeej/core/orders/board';
+import type { Order } from '@halbeej/core/orders/api';
 import { onTheRoad } from '@halbeej/core/orders/status';
-import type { Refund } from '@halbeej/core/payments/api';
 import { and, desc, eq, getTableColumns, lt, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { MAX as LAST_ID } from 'uuid';
 import type * as z from 'zod';
 import { users } from '../accounts/tables';
 import { refunds } from '../payments/tables';
 import { type Db, prepared } from '../platform/database';
+import { jsonRows } from '../platform/json';
 import { toPage } from '../platform/paging';
 import { found } from '../platform/refusal';
 import { orderEvents, orderLines, type OrderRow, orders } from './tables';
 
 export type OrderReply = z.input<typeof Order>;
 
-type Fields<Row> = Record<keyof Row, SQLWrapper>;
-
-function jsonOf<Row>(fields: Fields<Row>): SQL {
-  const pairs = Object.entries(fields).map(([name, value]) => sql`'${sql.raw(name)}', ${value}`);
-  return sql`json_build_object(${sql.join(pairs, sql`, `)})`;
-}
-
-function jsonRows<Row>(fields: Fields<Row>, from: SQL, orderBy: SQLWrapper): SQL<Row[]> {
-  return sql`(select coalesce(json_agg(${jsonOf(fields)} order by ${orderBy}), '[]') from ${from})`;
-}
-
 export function contactOf(userId: SQLWrapper): SQL<Order['courier']> {
-  const contact = jsonOf({ name: users.name, phone: users.phone });
+  const contact = sql`json_build_object('name', ${users.name}, 'phone', ${users.phone})`;
   return sql`(select ${contact} from ${users} where ${eq(users.id, userId)})`;
 }
 
 const eventFields = { status: orderEvents.status, at: orderEvents.at, reason: orderEvents.reason };
-const eventsOfOrder = sql`${orderEvents} where ${eq(orderEvents.orderId, orders.id)}`;
+const eventsOfOrder = sql`${orderEvents} where ${eq(orderEvents.orderId, orders.id)}
+  order by ${orderEvents.position}`;
 
-export const eventsWithAuthors = jsonRows<StaffOrder['events'][number]>(
+export const eventsWithAuthors = jsonRows(
   {
     ...eventFields,
-    by: sql`(select coalesce(nullif(${users.name}, ''), ${users.phone})
+    by: sql<string | null>`(select coalesce(nullif(${users.name}, ''), ${users.phone})
       from ${users} where ${eq(users.id, orderEvents.authorId)})`,
   },
   eventsOfOrder,
-  orderEvents.position,
 );
 
 /** An order with its lines, events and refunds, in one round trip. */
 export const wholeOrder = {
   ...getTableColumns(orders),
   courier: contactOf(orders.courierId),
-  items: jsonRows<OrderLine>(
+  items: jsonRows(
     {
       productId: orderLines.productId,
       name: orderLines.name,
@@ -59,11 +47,10 @@ export const wholeOrder = {
       salePricePaise: orderLines.salePricePaise,
       lotNumber: orderLines.lotNumber,
     },
-    sql`${orderLines} where ${eq(orderLines.orderId, orders.id)}`,
-    orderLines.productId,
+    sql`${orderLines} where ${eq(orderLines.orderId, orders.id)} order by ${orderLines.productId}`,
   ),
-  events: jsonRows<Order['events'][number]>(eventFields, eventsOfOrder, orderEvents.position),
-  refunds: jsonRows<Refund>(
+  events: jsonRows(eventFields, eventsOfOrder),
+  refunds: jsonRows(
     {
       id: refunds.id,
       amountPaise: refunds.amountPaise,
@@ -72,12 +59,11 @@ export const wholeOrder = {
       reference: refunds.reference,
       createdAt: refunds.createdAt,
     },
-    sql`${refunds} where ${eq(refunds.subjectId, orders.id)}`,
-    refunds.id,
+    sql`${refunds} where ${eq(refunds.subjectId, orders.id)} order by ${refunds.id}`,
   ),
 };
 
-type WholeOrder = OrderRow & Pick<Order, 'courier' | 'items' | 'events' | 'refunds'>;
+type WholeOrder = OrderRow & Pick<OrderReply, 'courier' | 'items' | 'events' | 'refunds'>;
 
 function paymentState({ paymentMethod, status, refunds }: WholeOrder): Order['paymentState'] {
   if (status === 'pending_payment') return 'checking';
@@ -86,19 +72,11 @@ function paymentState({ paymentMethod, status, refunds }: WholeOrder): Order['pa
   return status === 'cancelled' ? 'not_charged' : 'due_on_delivery';
 }
 
-export function dated<Event extends { at: string }>(
-  event: Event,
-): Omit<Event, 'at'> & { at: Date } {
-  return { ...event, at: new Date(event.at) };
-}
-
 export function toReply(order: WholeOrder): OrderReply {
   return {
     ...order,
     paymentState: paymentState(order),
     courier: onTheRoad.includes(order.status) ? order.courier : null,
-    events: order.events.map(dated),
-    refunds: order.refunds.map((refund) => ({ ...refund, createdAt: new Date(refund.createdAt) })),
   };
 }
 
