@@ -9,11 +9,11 @@ const causes = {
   },
   unknown_sku: {
     en: 'No product has this SKU. To add one, give its name, category, brand and price.',
-    hi: 'इस SKU का कोई सामान नहीं है। नया जोड़ने के लिए नाम, श्रेणी, ब्रांड और दाम दें।',
+    hi: 'इस SKU का कोई सामान नहीं है। नया जोड़ने के लिए नाम, कैटेगरी, ब्रांड और दाम दें।',
   },
   unknown_category: {
     en: 'This is not one of the shop’s categories. Match it to one.',
-    hi: 'दुकान में यह श्रेणी नहीं है। इसे किसी श्रेणी से मिलाएँ।',
+    hi: 'दुकान में यह कैटेगरी नहीं है। इसे किसी कैटेगरी से मिलाएँ।',
   },
   doubtful_amount: {
     en: 'This is not a clear amount above zero. Write it like 1250 or 19.50.',

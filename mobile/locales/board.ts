@@ -121,7 +121,7 @@ export const board = strings({
     select: '{{number}} चुनें',
     selected: '{{count}} चुने',
     selectAll: 'सभी {{count}} चुनें',
-    clearSelection: 'हटाएँ',
+    clearSelection: 'निशान हटाएँ',
     bulkDone_one: '{{count}} ऑर्डर अपडेट हुआ।',
     bulkDone_other: '{{count}} ऑर्डर अपडेट हुए।',
     bulkPartly: '{{all}} में से {{done}} अपडेट हुए',

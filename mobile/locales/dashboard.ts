@@ -89,9 +89,9 @@ export const dashboard = strings({
       missing_hindi: 'बिना हिन्दी वाला सामान',
     },
     cash: {
-      title: 'डिलीवरी वालों के पास नकद',
+      title: 'डिलीवरी वालों के पास कैश',
       receive: 'जमा करें',
-      receiveFrom: '{{name}} का नकद जमा करें',
+      receiveFrom: '{{name}} का कैश जमा करें',
       question: '{{name}} से {{amount}} मिल गए?',
       warning: 'पहले गिन लें। इसे बाद में बदला नहीं जा सकता।',
       confirm: 'हाँ, मिल गए',

@@ -128,7 +128,7 @@ export const rentalDesk = strings({
     warnings: {
       flagged: 'सप्लायर अब सत्यापित नहीं है। किसान से बात करें।',
       notHandedOver: 'पहला दिन निकल गया, पर मशीन नहीं दी गई।',
-      notBack: 'मशीन लौटाने की तारीख़ निकल गई है।',
+      notBack: 'मशीन लौटाने की तारीख निकल गई है।',
     },
     handOverEarly: 'मशीन तय दिन से पहले दे दी?',
     notYet: 'अभी नहीं',

@@ -35,7 +35,7 @@ export const settings = strings({
     licences: 'लाइसेंस',
     licencesHint: 'ये बिल पर और ऐप में दिखेंगे। जो आपके पास नहीं है, उसे खाली छोड़ दें।',
     support: 'मदद की लाइन',
-    supportHint: 'किसान मदद के लिए और फ़ोन से ऑर्डर करने के लिए इसी पर कॉल करेंगे।',
+    supportHint: 'किसान मदद के लिए और फ़ोन से ऑर्डर करने के लिए इसी पर फ़ोन करेंगे।',
     supportPhone: 'मदद का नंबर',
     supportHours: 'समय',
     supportHoursHint: 'जैसे: रोज़, सुबह 8 से रात 8 बजे तक',

@@ -68,7 +68,7 @@ export const spreadsheets = strings({
     intro: 'बहुत सा सामान एक साथ जोड़ें या बदलें',
     limits: 'Excel (xlsx) या CSV फ़ाइल से, 1,00,000 लाइनों और 50 MB तक।',
     tips: {
-      needs: 'नए सामान के लिए नाम, श्रेणी, ब्रांड और दाम चाहिए।',
+      needs: 'नए सामान के लिए नाम, कैटेगरी, ब्रांड और दाम चाहिए।',
       priceList: 'दाम बदलने के लिए SKU और दाम काफ़ी हैं। खाली खाने से कुछ नहीं बदलता।',
       preview: 'सेव होने से पहले आप बदलाव देख लेंगे।',
     },
@@ -81,7 +81,7 @@ export const spreadsheets = strings({
     moreColumns: 'बाकी कॉलम',
     notInFile: 'फ़ाइल में नहीं',
     unread: 'ये नहीं पढ़े जाएँगे: {{names}}',
-    categories: 'श्रेणियाँ मिलाएँ',
+    categories: 'कैटेगरी मिलाएँ',
     rows_one: '{{number}} लाइन',
     rows_other: '{{number}} लाइनें',
     defaults: 'सभी नए सामान के लिए',

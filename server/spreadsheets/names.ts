@@ -42,7 +42,7 @@ export const columnNames = namesOf(columnLabels, {
   name_en:
     'english name, product name, item name, name, title, product title, product, item, particulars, name of item, नाम, सामान, सामान का नाम, उत्पाद',
   name_hi: 'hindi name, name in hindi, hindi, हिन्दी नाम',
-  category: 'primary category, categories, product type, type, product category, group, कैटेगरी',
+  category: 'primary category, categories, product type, type, product category, group, श्रेणी',
   brand: 'brand name, vendor, company, make, manufacturer, कंपनी',
   origin_country: 'origin, country, made in, देश',
   pack_size: 'pack, packing, size, option1 value, पैक, पैकिंग',
