@@ -16,9 +16,10 @@ import { cardColumns, itsPriceAt, itsStock } from './cards';
 import { detailColumns } from './detail';
 import { lacksGst, lacksHindi, products, staffSearchText } from './tables';
 
-/** Conditions on `products` joined to `stock_levels`, each with an index of its own. */
+/** Conditions on `products`, each with an index of its own. */
 export const productFlags: Record<ProductFlag, SQL> = {
-  low_stock: sql`(${products.active} and ${stockLevels.isLow})`,
+  low_stock: sql`(${products.active} and ${products.id} in (
+    select ${stockLevels.productId} from ${stockLevels} where ${stockLevels.isLow}))`,
   missing_hindi: lacksHindi,
   no_gst: lacksGst,
   inactive: not(products.active),
@@ -46,11 +47,10 @@ export async function listStaffProducts(
   now: Date,
   { query, category, flag, cursor, limit }: StaffProductQuery,
 ): Promise<Page<z.input<typeof StaffProductRow>>> {
-  const rows = await db
-    .select(rowColumns)
+  // The page is cut before the joins, which would otherwise be made for every match.
+  const page = db
+    .select({ id: products.id })
     .from(products)
-    .innerJoin(stockLevels, itsStock)
-    .leftJoin(shelfPrices, itsPriceAt(now))
     .where(
       and(
         ...(query?.match(/\S+/g) ?? []).map(mentions),
@@ -61,6 +61,13 @@ export async function listStaffProducts(
     )
     .orderBy(desc(products.id))
     .limit(limit + 1);
+  const rows = await db
+    .select(rowColumns)
+    .from(products)
+    .innerJoin(stockLevels, itsStock)
+    .leftJoin(shelfPrices, itsPriceAt(now))
+    .where(sql`${products.id} = any(array${page})`)
+    .orderBy(desc(products.id));
   return toPage(rows, limit);
 }
 

@@ -5,7 +5,6 @@ import {
 } from '@halbeej/core/dashboard/api';
 import { istDate } from '@halbeej/core/values/time';
 import { type SQL, sql } from 'drizzle-orm';
-import { itsStock } from '../catalogue/cards';
 import { productFlags } from '../catalogue/staffList';
 import { products } from '../catalogue/tables';
 import { waitingInvoices } from '../invoices/tables';
@@ -15,7 +14,6 @@ import { countStuckRefunds } from '../payments/owedRefunds';
 import type { Db } from '../platform/database';
 import { inRentalQueue } from '../rentals/reading';
 import { rentals } from '../rentals/tables';
-import { stockLevels } from '../stock/tables';
 import { isPastDeadline } from '../tickets/reading';
 import { isWaiting, tickets } from '../tickets/tables';
 import { countStuckRecharges } from '../uic/reading';
@@ -43,11 +41,7 @@ const counters: Record<AttentionKind, Counter> = {
     ),
   owed_deposits: (db) => countRows(db, sql`${rentals} where ${inRentalQueue.deposit_owed}`),
   waiting_invoices: (db) => countRows(db, sql`${waitingInvoices}`),
-  low_stock: (db) =>
-    countRows(
-      db,
-      sql`${products} join ${stockLevels} on ${itsStock} where ${productFlags.low_stock}`,
-    ),
+  low_stock: (db) => countRows(db, sql`${products} where ${productFlags.low_stock}`),
   no_gst: (db) => countRows(db, sql`${products} where ${productFlags.no_gst}`),
   missing_hindi: (db) => countRows(db, sql`${products} where ${productFlags.missing_hindi}`),
 };

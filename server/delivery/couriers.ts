@@ -55,7 +55,7 @@ export function listCouriers(db: Db): Promise<Courier[]> {
       cashInHandPaise: cashOfUser(isInHand),
     })
     .from(users)
-    .where(inArray(users.id, couriersAndHolders))
+    .where(sql`${users.id} = any(array${couriersAndHolders})`)
     .orderBy(users.name, users.id);
 }
 

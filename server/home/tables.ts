@@ -19,6 +19,7 @@ export const productTags = pgTable(
   },
   (t) => [
     primaryKey({ name: 'product_tags_pk', columns: [t.productId, t.tag] }),
-    index('product_tags_best').on(t.tag, t.category, t.rating, t.productId),
+    // With the soils in it, a walk in search of one soil need not read the table.
+    index('product_tags_best').on(t.tag, t.category, t.rating, t.productId, t.soils),
   ],
 );

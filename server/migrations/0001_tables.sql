@@ -621,7 +621,7 @@ CREATE INDEX "cash_collections_in_hand" ON "cash_collections" USING btree ("cour
 CREATE INDEX "changes_by_subject" ON "changes" USING btree ("subject_id","id");--> statement-breakpoint
 CREATE INDEX "changes_by_kind" ON "changes" USING btree ("kind","id");--> statement-breakpoint
 CREATE INDEX "changes_by_author" ON "changes" USING btree ("author_id");--> statement-breakpoint
-CREATE INDEX "product_tags_best" ON "product_tags" USING btree ("tag","category","rating","product_id");--> statement-breakpoint
+CREATE INDEX "product_tags_best" ON "product_tags" USING btree ("tag","category","rating","product_id","soils");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_by_age" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "tax_documents_one_invoice" ON "tax_documents" USING btree ("order_id") WHERE "tax_documents"."kind" = 'invoice';--> statement-breakpoint
 CREATE INDEX "tax_documents_by_order" ON "tax_documents" USING btree ("order_id");--> statement-breakpoint

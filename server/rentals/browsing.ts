@@ -24,7 +24,7 @@ import {
 import { farmProfiles } from '../accounts/tables';
 import { listAddresses } from '../addresses/addressBook';
 import { isOneOf } from '../platform/columns';
-import type { Db } from '../platform/database';
+import { type Db, prepared } from '../platform/database';
 import { before, toPage } from '../platform/paging';
 import { found } from '../platform/refusal';
 import { listings, rentals, suppliers } from './tables';
@@ -54,13 +54,18 @@ export async function readListing(db: Db, id: string, now: Date): Promise<Listin
   return { ...listing, taken };
 }
 
-export async function readFilters(db: Db): Promise<ListingFilters> {
-  const offered = await db
+const kindsOffered = prepared((db) =>
+  db
     .selectDistinct({ type: listings.equipmentType, district: listings.district })
     .from(listings)
     .innerJoin(suppliers, itsSupplier)
     .where(isForRent)
-    .orderBy(listings.district);
+    .orderBy(listings.district)
+    .prepare('kinds_offered'),
+);
+
+export async function readFilters(db: Db): Promise<ListingFilters> {
+  const offered = await kindsOffered(db).execute();
   return {
     equipmentTypes: EquipmentType.options.filter((type) =>
       offered.some((one) => one.type === type),

@@ -20,9 +20,9 @@ export const inRentalQueue: Record<Exclude<RentalQueue, 'all'>, SQL> = {
   confirmed: eq(rentals.status, 'confirmed'),
   in_use: eq(rentals.status, 'in_use'),
   deposit_owed: depositOwed(rentals),
-  flagged: sql`${isOneOf(rentals.status, booked)} and ${rentals.listingId} in (
+  flagged: sql`${isOneOf(rentals.status, booked)} and ${rentals.listingId} = any(array(
     select ${listings.id} from ${listings} join ${suppliers} on ${itsSupplier}
-    where not ${suppliers.verified})`,
+    where not ${suppliers.verified}))`,
 };
 
 async function findRentals(
