@@ -148,7 +148,9 @@ test('a PIN that the shop does not serve cannot be ordered to', async ({ app, pa
   await app.open('/checkout');
 
   await expect(shown(page, /deliver to .*261001/)).toBeVisible();
-  await expect(button(page, 'Place order')).toBeDisabled();
+  await expect(button(page, 'Place order')).toBeHidden();
+  await shown(page, 'Change address').click();
+  await expect(button(page, 'Add address')).toBeVisible();
 });
 
 test('acceptance 11: offline, Home shows saved products and Place order is disabled', async ({

@@ -24,7 +24,7 @@ export const campaigns: Campaign[] = [
     codes: ['CUCUMBER-SHEETALF1', 'DAP', 'MKP'],
   },
   {
-    title: 'Protect your crop | फसल की सुरक्षा',
+    title: 'Protect your crop | फ़सल की सुरक्षा',
     discountPct: 12,
     codes: ['IMIDA', 'MANCOZEB', 'EMAMECTIN', 'PROPICONAZOLE', 'CLODINAFOP'],
   },

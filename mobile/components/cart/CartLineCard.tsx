@@ -56,7 +56,7 @@ export function CartLineCard({ line }: { line: CartLine }): ReactNode {
             )}
           </Row>
         )}
-        <Row spread style={styles.controls}>
+        <Row spread gap="xs" style={styles.controls}>
           {qty > 0 ? (
             <CartStepper product={line} qty={qty} min={1} />
           ) : (
@@ -85,7 +85,7 @@ const styles = StyleSheet.create({
   link: { width: scale(104), flexShrink: 1 },
   picture: { aspectRatio: 1, borderRadius: radius.control },
   faded: { opacity: 0.4 },
-  words: { flex: 1, minWidth: 176 },
+  words: { flex: 1, minWidth: 180 },
   prices: { rowGap: 0 },
   struck: { textDecorationLine: 'line-through' },
   controls: { marginTop: 'auto', marginRight: -space.sm },

@@ -46,7 +46,7 @@ export function StaffCard({ title, tag, rows, onPress, children }: Props): React
 }
 
 const styles = StyleSheet.create({
-  card: { padding: space.lg, borderRadius: radius.sheet },
-  summary: { minHeight: layout.touch, gap: space.sm },
+  card: { flexGrow: 1, padding: space.lg, borderRadius: radius.sheet },
+  summary: { flexGrow: 1, minHeight: layout.touch, gap: space.sm },
   title: { flex: 1 },
 });

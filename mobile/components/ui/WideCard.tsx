@@ -34,8 +34,8 @@ export function WideCard({ picture, title, onPress, children, actions }: Props):
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 0, gap: 0, overflow: 'hidden' },
-  main: { flexDirection: 'row' },
+  card: { flexGrow: 1, padding: 0, gap: 0, overflow: 'hidden' },
+  main: { flexGrow: 1, flexDirection: 'row' },
   picture: { width: scale(132), minHeight: scale(140) },
   details: { flex: 1, justifyContent: 'center', padding: space.md, gap: space.xs },
   actions: {

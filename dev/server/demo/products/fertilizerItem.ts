@@ -4,7 +4,7 @@ import type { Item, Listed, Text } from './item';
 
 const uses = {
   basal: 'Drill in at sowing | बुवाई के समय डालें',
-  top: 'Spread on the standing crop | खड़ी फसल में छिटकें',
+  top: 'Spread on the standing crop | खड़ी फ़सल में छिटकें',
   spray: 'Spray, or give by drip | छिड़कें या ड्रिप से दें',
   soil: 'Mix in when ploughing | जुताई के समय मिलाएँ',
   seed: 'Coat the seed before sowing | बुवाई से पहले बीज पर लगाएँ',

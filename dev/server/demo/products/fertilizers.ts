@@ -7,7 +7,7 @@ const listed: Fertilizer[] = [
     brand: 'bhoomiBal',
     name: 'Neem-coated urea | नीम कोटेड यूरिया',
     about:
-      'Slow-release nitrogen for top dressing. Give it in two or three splits. | धीरे घुलने वाला नाइट्रोजन। खड़ी फसल में दो-तीन बार में डालें।',
+      'Slow-release nitrogen for top dressing. Give it in two or three splits. | धीरे घुलने वाला नाइट्रोजन। खड़ी फ़सल में दो-तीन बार में डालें।',
     packs: [['45 kg', 266, 266, 900]],
     label: ['N 46%', 'top', '310210', kg(90)],
     suits: [
@@ -100,7 +100,7 @@ const listed: Fertilizer[] = [
     brand: 'bhoomiBal',
     name: 'Muriate of potash (MOP) | पोटाश खाद (एमओपी)',
     about:
-      'Fills grain and tubers and helps the crop through dry spells. | दाना और कंद भरता है और फसल को सूखा सहने की ताकत देता है।',
+      'Fills grain and tubers and helps the crop through dry spells. | दाना और कंद भरता है और फ़सल को सूखा सहने की ताकत देता है।',
     packs: [['50 kg', 1650, 1750]],
     label: ['K 60%', 'basal', '310420', kg(25)],
     suits: [
@@ -254,7 +254,7 @@ const listed: Fertilizer[] = [
     brand: 'jeevMitti',
     name: 'Humic acid 12% | ह्यूमिक एसिड 12%',
     about:
-      'More white roots, so the crop takes up more of its feed. | सफ़ेद जड़ें बढ़ाता है, जिससे फसल खाद अच्छी तरह लेती है।',
+      'More white roots, so the crop takes up more of its feed. | सफ़ेद जड़ें बढ़ाता है, जिससे फ़सल खाद अच्छी तरह लेती है।',
     packs: [['5 L', 1250, 1700]],
     label: ['Humic acid 12% | ह्यूमिक एसिड 12%', 'spray', '3101', ml(1000)],
     suits: [

@@ -51,7 +51,7 @@ export function seedItem({ crop, variety, colour, growing, ...rest }: Seed): Ite
     specs: [
       ['Variety | किस्म', variety],
       ['Sowing time | बुवाई का समय', sowingTimes[sown]],
-      ['Ready in | फसल तैयार', `${days} days | ${days} दिन`],
+      ['Ready in | फ़सल तैयार', `${days} days | ${days} दिन`],
       ['Purity | शुद्धता', 'At least 98% | कम से कम 98%'],
     ],
     look: {

@@ -87,7 +87,7 @@ export const tissueCulture = listed.map(({ plant, colour, months, spacing, ...re
     tax: ['0602', 0],
     specs: [
       ['Variety | किस्म', variety],
-      ['First harvest | पहली फसल', `${months} months | ${months} महीने`],
+      ['First harvest | पहली फ़सल', `${months} months | ${months} महीने`],
       ['Spacing | दूरी', spacing],
     ],
     look: { shape: 'tray', motif, title: en.toUpperCase(), subtitle: `${hi} · ${variety}`, colour },
