@@ -167,3 +167,20 @@ test("without a farm profile, the area typed for one product is the next one's t
   await page.getByRole('link', { name: 'DBW 187' }).first().click();
   await expect(acres).toHaveValue('4');
 });
+
+test('a list under an open product fetches nothing, and keeps its place', async ({ app, page }) => {
+  await app.open('/category/seeds');
+  const cards = page.locator('main [role=link]');
+  await cards.nth(4).scrollIntoViewIfNeeded();
+  const drawn = await cards.count();
+  const name = (await cards.nth(4).textContent())!;
+  const pagesAsked: string[] = [];
+  page.on('request', (asked) => asked.url().includes('cursor=') && pagesAsked.push(asked.url()));
+
+  await cards.nth(4).click();
+  await expect(page.getByText('Specifications')).toBeVisible();
+  expect(await page.locator('main').first().locator('[role=link]').count()).toBeLessThan(drawn + 5);
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(cards.filter({ hasText: name })).toBeInViewport();
+  expect(pagesAsked).toEqual([]);
+});
