@@ -1,6 +1,6 @@
 import { createRequire } from 'node:module';
 import { demoProducts } from '@halbeej/dev-server/demo/landmarks';
-import type { Locator } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { expect, test } from './support/journey';
 import type { Phone } from './support/phone';
 import { askToRent } from './support/rentals';
@@ -20,6 +20,13 @@ async function look({ page, checkScreen }: Phone, name: string, sight: Locator) 
   await expect(page.getByRole('progressbar')).toHaveCount(0);
   await checkScreen(name);
   expect.soft(await page.locator('body').innerText(), name).not.toMatch(RAW);
+}
+
+/** Hovering waits for the sheet to stop sliding. */
+async function openSheet(page: Page) {
+  const title = page.getByRole('dialog').getByRole('heading').first();
+  await title.hover();
+  return title;
 }
 
 for (const language of ['en', 'hi'] as const) {
@@ -67,11 +74,11 @@ for (const language of ['en', 'hi'] as const) {
       await button(page, t('addresses.add')).click();
       await field('addresses.fields.pin').fill('261131');
       await button(page, 'Khairabad').click();
-      await see('address-sheet', page.getByRole('dialog'));
+      await see('address-sheet', await openSheet(page));
       await button(page, t('addresses.save')).click();
       await see('checkout', button(page, t('addresses.change')));
       await button(page, t('addresses.change')).click();
-      await see('address-picker', page.getByRole('dialog'));
+      await see('address-picker', await openSheet(page));
       await button(page, t('common.close')).click();
 
       await button(page, t('checkout.place')).click();
@@ -116,9 +123,7 @@ for (const language of ['en', 'hi'] as const) {
       await button(page, new RegExp(`^${t(opener)}`))
         .first()
         .click();
-      // Hovering waits for the sheet to stop sliding.
-      await page.getByRole('dialog').getByRole('heading').first().hover();
-      await look(app, at(name), page.getByRole('dialog'));
+      await look(app, at(name), await openSheet(page));
       await page.keyboard.press('Escape');
     };
     const [atTheGate, , delivered] = (await buyer.get('/orders')).items;
