@@ -31,7 +31,7 @@ test('a guest goes from Home to the deals, an offer, a crop and a category', asy
   await scrollTo(coupon);
   await app.checkScreen('offers');
   await coupon.click();
-  await expect(page.getByText('Enter this code in your cart')).toBeVisible();
+  await expect(page.getByText('Apply this coupon in your cart')).toBeVisible();
   await expect(aProduct).toBeVisible();
   await app.checkScreen('offer');
   await back();
