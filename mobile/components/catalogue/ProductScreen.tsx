@@ -1,10 +1,8 @@
 import type { Product } from '@halbeej/core/catalogue/api';
 import type { ProductCard } from '@halbeej/core/catalogue/card';
 import { categoryLabels } from '@halbeej/core/catalogue/categories';
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { DeliveryEstimate } from '@/components/places/DeliveryEstimate';
-import { LatestReviews } from '@/components/reviews/LatestReviews';
 import { Gallery } from '@/components/ui/Gallery';
 import type { Query } from '@/components/ui/query';
 import { QueryState } from '@/components/ui/QueryState';
@@ -18,14 +16,11 @@ import { useProductQuery } from '@/store/endpoints/catalogue';
 import { asProblem } from '@/store/problem';
 import { BuyBar } from './BuyBar';
 import { CartButton } from './CartButton';
-import { LandCalculator } from './LandCalculator';
 import { NoProducts } from './NoProducts';
 import { selectKnownCard } from './openedCard';
 import { PackChoices } from './PackChoices';
-import { PesticideLabel } from './PesticideLabel';
-import { ProductFacts } from './ProductFacts';
+import { ProductDetails } from './ProductDetails';
 import { ProductSummary } from './ProductSummary';
-import { useLandForm } from './useLandForm';
 
 export function ProductScreen({ id }: { id: string }): ReactNode {
   const { t } = useLocale();
@@ -61,7 +56,8 @@ interface PageProps {
 
 function ProductPage({ saved, others, query }: PageProps): ReactNode {
   const { local } = useLocale();
-  const land = useLandForm();
+  // What the card already knows is painted first.
+  const isDrawn = useDeferredValue(true, false);
   const atCurrentPrice = useCurrentPrices([saved, ...others]);
   const card = atCurrentPrice(saved);
   const packs = [card, ...others.map(atCurrentPrice)];
@@ -79,19 +75,7 @@ function ProductPage({ saved, others, query }: PageProps): ReactNode {
       <View style={styles.sections}>
         <ProductSummary product={card} />
         {others.length > 0 && <PackChoices packs={packs} chosenId={card.id} />}
-        {card.stock > 0 && !card.callToOrder && <DeliveryEstimate />}
-        <QueryState query={query} skeleton={<SkeletonList rows={2} />}>
-          {(product) => (
-            <>
-              <PesticideLabel product={product} />
-              {product.dosePerAcre && (
-                <LandCalculator land={land} dose={product.dosePerAcre} packs={packs} />
-              )}
-              <ProductFacts product={product} />
-              <LatestReviews product={product} />
-            </>
-          )}
-        </QueryState>
+        {isDrawn && <ProductDetails card={card} packs={packs} query={query} />}
       </View>
     </Screen>
   );

@@ -17,8 +17,7 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-/** A pulsing block that holds the place of something still loading. */
-export function Skeleton({ height, width, style }: Props): ReactNode {
+function usePulse(): Animated.AnimatedInterpolation<number> {
   const [phase] = useState(() => new Animated.Value(0));
 
   useEffect(() => {
@@ -33,8 +32,12 @@ export function Skeleton({ height, width, style }: Props): ReactNode {
     return () => pulse.stop();
   }, [phase]);
 
-  const opacity = phase.interpolate({ inputRange: [0, 0.5, 1], outputRange: [1, 0.45, 1] });
-  return <Animated.View style={[styles.block, { height, width, opacity }, style]} />;
+  return phase.interpolate({ inputRange: [0, 0.5, 1], outputRange: [1, 0.45, 1] });
+}
+
+/** A pulsing block that holds the place of something still loading. */
+export function Skeleton({ height, width, style }: Props): ReactNode {
+  return <Animated.View style={[styles.block, { height, width, opacity: usePulse() }, style]} />;
 }
 
 interface ListProps {
@@ -46,15 +49,20 @@ interface ListProps {
 export function SkeletonList({ height = 110, rows = 4, columns = 1 }: ListProps): ReactNode {
   const { t } = useLocale();
   return (
-    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.list}>
+    <Animated.View
+      accessible
+      role="progressbar"
+      aria-label={t('common.loading')}
+      style={[styles.list, { opacity: usePulse() }]}
+    >
       {Array.from({ length: columns }, (_, column) => (
         <View key={column} style={styles.column}>
           {Array.from({ length: rows }, (_, row) => (
-            <Skeleton key={row} height={height} />
+            <View key={row} style={[styles.block, { height }]} />
           ))}
         </View>
       ))}
-    </View>
+    </Animated.View>
   );
 }
 
