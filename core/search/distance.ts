@@ -45,26 +45,33 @@ const spareInDevanagari: Record<string, number> = {
   '@': 0, H: 2, N: 3, y: 3, a: 4, h: 5, i: 5, e: 6, u: 6, o: 7, v: 7,
 };
 
+// Most look-ups below find nothing, which an object takes far longer to say than a map.
+const toMap = (costs: Record<string, number>): Map<string, number> =>
+  new Map(Object.entries(costs));
+const costToAdd = toMap(spareInRoman);
+const costToDrop = toMap(spareInDevanagari);
+const costToChange = new Map(Object.entries(standsFor).map(([sound, to]) => [sound, toMap(to)]));
+
 const openingConsonants = /^[^aeiouEOYW@]+/;
 
 /** How far a Roman spelling's sound is from a Devanagari word's: a weighted edit distance. */
 export function soundDistance(roman: string, devanagari: string): number {
   // The vowel after the opening consonant tells the most: मटर, मोटर and मीटर differ in nothing else.
   const firstVowel = openingConsonants.exec(devanagari)?.[0].length;
-  const dropped = [...devanagari].map((sound) => spareInDevanagari[sound] ?? SLIP);
+  const dropped = [...devanagari].map((sound) => costToDrop.get(sound) ?? SLIP);
   let twoAbove: number[] = [];
   let above = [0];
   dropped.forEach((cost, j) => above.push(above[j]! + cost));
 
   for (let i = 0; i < roman.length; i++) {
     const typed = roman[i]!;
-    const added = spareInRoman[typed] ?? SLIP;
-    const meanings = standsFor[typed];
+    const added = costToAdd.get(typed) ?? SLIP;
+    const meanings = costToChange.get(typed);
     const row = [above[0]! + added];
     for (let j = 0; j < devanagari.length; j++) {
       const meant = devanagari[j]!;
-      const changed = typed === meant ? 0 : (meanings?.[meant] ?? SLIP);
-      const isSwap = typed === devanagari[j - 1] && roman[i - 1] === meant;
+      const changed = typed === meant ? 0 : (meanings?.get(meant) ?? SLIP);
+      const isSwap = i > 0 && j > 0 && typed === devanagari[j - 1] && roman[i - 1] === meant;
       row.push(
         Math.min(
           above[j]! + (j === firstVowel ? Math.min(2 * changed, SLIP) : changed),

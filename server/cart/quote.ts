@@ -95,11 +95,15 @@ function couponProblem({ couponPeriod, couponUsedUp }: Facts, at: Date): CouponP
 function wantedLine(rows: Facts[], { productId, qty }: CartItem, byPhone: boolean): WantedLine {
   const row = rows.find(({ product }) => product?.productId === productId);
   if (!row?.product) throw new Refusal('not_found', { productId });
-  const { active, callToOrder, ...product } = row.product;
+  const { name, packSize, pricePaise, mrpPaise, active, callToOrder } = row.product;
   return {
-    ...product,
+    productId,
+    name,
+    packSize,
+    pricePaise,
+    mrpPaise,
     image: row.image,
-    offerPricePaise: row.offerPricePaise ?? product.pricePaise,
+    offerPricePaise: row.offerPricePaise ?? pricePaise,
     offerEndsAt: row.offerEndsAt?.toISOString() ?? null,
     couponPct: row.couponPct,
     stock: row.stock,

@@ -46,7 +46,7 @@ const removeLines = prepared((db) =>
     .prepare('remove_ordered_lines'),
 );
 
-export async function readSavedCart(db: Db, userId: string): Promise<SavedCart> {
+async function readSavedCart(db: Db, userId: string): Promise<SavedCart> {
   const [saved] = await read(db).execute({ userId });
   return saved ?? { userId, items: [], couponCode: null, version: 0 };
 }
@@ -77,7 +77,7 @@ export async function replaceCart(
       throw violates(error, 'carts_user_id_users_id_fk') ? new Refusal('signed_out') : error;
     });
   if (!saved) throw new Refusal('stale_edit');
-  return { ...cart, ...saved };
+  return { version: saved.version, ...cart };
 }
 
 /**

@@ -98,5 +98,5 @@ export async function recommend(
     recentCategories: [...new Set(purchases.filter((p) => p.isRecent).map((p) => p.category))],
     boughtOften: purchases.filter((p) => p.times >= 2).map((p) => p.productId),
   });
-  return rows.map((product) => ({ ...product, reason: reasonFor(product, buyer) }));
+  return rows.map((product) => ({ reason: reasonFor(product, buyer), ...product }));
 }

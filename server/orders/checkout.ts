@@ -4,13 +4,8 @@ import { and, eq, sql } from 'drizzle-orm';
 import { lockUser } from '../accounts/lock';
 import { addresses } from '../addresses/tables';
 import { quoteOrder } from '../cart/quote';
-import {
-  keepAdjusted,
-  readSavedCart,
-  removeOrderedLines,
-  type SavedCart,
-  showCart,
-} from '../cart/savedCart';
+import { keepAdjusted, removeOrderedLines, type SavedCart, showCart } from '../cart/savedCart';
+import { carts } from '../cart/tables';
 import { claimKey } from '../idempotency/keys';
 import { paymentFor } from '../payments/open';
 import { settlePayment } from '../payments/settle';
@@ -49,8 +44,9 @@ class CartChanged extends Error {
 
 const lookUp = prepared((db) =>
   db
-    .select({ address: addresses, unpaidOrderId: orders.id })
+    .select({ address: addresses, saved: carts, unpaidOrderId: orders.id })
     .from(addresses)
+    .leftJoin(carts, eq(carts.userId, addresses.userId))
     .leftJoin(
       orders,
       and(eq(orders.userId, addresses.userId), sql`${orders.status} = 'pending_payment'`),
@@ -61,7 +57,7 @@ const lookUp = prepared((db) =>
         eq(addresses.userId, sql.placeholder('userId')),
       ),
     )
-    .prepare('checkout_address'),
+    .prepare('checkout_facts'),
 );
 
 async function tryCheckout(shop: Shop, tx: Tx, { userId, key, order }: Checkout): Promise<string> {
@@ -72,11 +68,10 @@ async function tryCheckout(shop: Shop, tx: Tx, { userId, key, order }: Checkout)
   if (isRepeat) return id;
 
   if (paymentMethod === 'online' && !shop.services.payments) throw new Refusal('cash_only');
-  const { address, unpaidOrderId } = found(await lookUp(tx).execute({ userId, addressId }));
+  const { address, saved, unpaidOrderId } = found(await lookUp(tx).execute({ userId, addressId }));
   if (unpaidOrderId) throw new PaymentStillOpen(unpaidOrderId);
 
-  const saved = await readSavedCart(tx, userId);
-  if (saved.items.length === 0) throw new Refusal('cart_empty');
+  if (!saved?.items.length) throw new Refusal('cart_empty');
   const quote = await quoteOrder(tx, saved, now);
   if (quote.adjustments.length > 0 || quote.totalPaise !== expectedTotalPaise) {
     throw new CartChanged(saved, quote);

@@ -30,7 +30,8 @@ export async function listProducts(
   const matchesNeeded = limit * (otherRange ? RANGE_THINNING : 1);
   const { tiers, corrections } = await planSearch(shop.pool, search, matchesNeeded);
   const filters = { now: shop.now(), minPrice, maxPrice, minRating };
-  const found: (CardRow & { tier: number })[] = [];
+  const found: CardRow[] = [];
+  let lastTier = position.tier;
   for (const [tier, aisles] of tiers.entries()) {
     if (found.length > limit) break;
     if (tier < position.tier || aisles.length === 0) continue;
@@ -38,11 +39,15 @@ export async function listProducts(
     const cards = await readShelf(
       shop.db,
       { by, descending, otherRange, hasTerms: aisles.some(({ wanted }) => wanted) },
-      { ...filters, aisles, afterValue, afterId, rows: limit + 1 - found.length },
+      aisles,
+      { afterValue, afterId, rows: limit + 1 - found.length, ...filters },
     );
-    found.push(...cards.map((card) => Object.assign(card, { tier })));
+    if (found.length < limit) lastTier = tier;
+    found.push(...cards);
   }
 
-  const page = toPage(found, limit, (last) => writeCursor({ ...last, value: sortValue(last, by) }));
-  return corrections.length > 0 && found.length > 0 ? { ...page, corrections } : page;
+  const page = toPage(found, limit, (last) =>
+    writeCursor({ tier: lastTier, value: sortValue(last, by), id: last.id }),
+  );
+  return corrections.length > 0 && found.length > 0 ? { corrections, ...page } : page;
 }

@@ -22,7 +22,6 @@ export interface Aisle {
 
 type Values = {
   now: Date;
-  aisles: Aisle[];
   minPrice: number;
   maxPrice: number;
   minRating: number;
@@ -138,7 +137,12 @@ function page(shape: Shape): SQL {
 const queries = new Map<string, CardQuery>();
 
 /** The next cards in order, from all the aisles together. */
-export function readShelf(db: Db, shape: Shape, { aisles, ...values }: Values): Promise<CardRow[]> {
+export function readShelf(
+  db: Db,
+  shape: Shape,
+  aisles: Aisle[],
+  values: Values,
+): Promise<CardRow[]> {
   const name = ['shelf', shape.by, shape.descending, shape.hasTerms, shape.otherRange].join('_');
   const query = queries.get(name) ?? cardQuery(name, page(shape));
   queries.set(name, query);
