@@ -50,6 +50,7 @@ test('a paid order that is cancelled shows its refund and reference', async ({
   const { readOrder } = await openSheet(app, server);
   await button(page, 'Pay').click();
   await expect(shown(page, 'Paid')).toBeVisible();
+  expect(await page.getByText('Order placed. Thank you!').count()).toBe(1);
 
   await button(page, 'Cancel order').click();
   await app.checkScreen('order-cancel');
@@ -135,4 +136,17 @@ test('after a restart, a buyer who did not pay gets back to checkout', async ({
   await expect(button(page, 'ऑर्डर करें')).toBeEnabled();
   await expect(button(page, 'पेमेंट देखें')).toBeHidden();
   expect((await readOrder()).status).toBe('payment_failed');
+});
+
+test('a buyer on another page is told when their payment goes through', async ({
+  app,
+  page,
+  server,
+}) => {
+  const { reference } = await openSheet(app, server);
+  await app.open('/cart');
+  await expect(page.getByRole('tab', { name: 'Cart, 1' })).toBeVisible();
+
+  await server.payments.capture(reference);
+  await expect(toast(page, 'Order placed. Thank you!')).toBeVisible();
 });

@@ -1,5 +1,6 @@
 import type { OnlineMethod } from '@halbeej/core/orders/paymentMethods';
-import { router, usePathname } from 'expo-router';
+import type { Route } from '@react-navigation/native';
+import { router, useNavigationContainerRef, usePathname } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useToast } from '@/components/ui/Toast';
 import { useLocale } from '@/hooks/useLocale';
@@ -19,13 +20,19 @@ function useConclude(): (orderId: string, result: PaymentResult) => void {
   const { t } = useLocale();
   const store = useAppStore();
   const toast = useToast();
+  const navigation = useNavigationContainerRef();
+  const isOnScreen = (orderId: string): boolean => {
+    const route = navigation.getCurrentRoute() as Route<string> | undefined;
+    return Object.values(route?.params ?? {}).includes(orderId);
+  };
 
   return (orderId, { status, outcome }) => {
     if (status === 'pending' || store.getState().attempts.keys[purpose] !== orderId) return;
     store.dispatch(attemptAnswered({ purpose, key: orderId }));
     store.dispatch(checkoutChanged({ paymentFailed: status !== 'paid' }));
     const failure = outcome === 'cancelled' ? outcome : 'failed';
-    toast(t(status === 'paid' ? 'orders.placed' : `payments.failure.${failure}`));
+    if (status !== 'paid') toast(t(`payments.failure.${failure}`));
+    else if (!isOnScreen(orderId)) toast(t('orders.placed'));
   };
 }
 
