@@ -171,3 +171,21 @@ for (const { name, language, options } of [
     await phone.checkScreen(`refunds-${name}`);
   });
 }
+
+test('a list with more orders to load does not offer to select them all', async ({
+  app,
+  page,
+  server,
+}) => {
+  const [buyer, seed] = [await newPerson(server), await newProduct(server, { stock: 21 })];
+  for (let count = 0; count < 21; count++) await placeOrder(buyer, [seed]);
+  await app.signIn('staff');
+  await app.open(`/staff/orders?phone=${buyer.phone.slice(3)}`);
+
+  await page
+    .getByRole('checkbox', { name: /^Select HB/ })
+    .first()
+    .click();
+  await page.getByRole('button', { name: 'Select first 20' }).click();
+  await expect(page.getByRole('button', { name: 'Confirm (20)' })).toBeVisible();
+});

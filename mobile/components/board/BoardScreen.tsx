@@ -73,6 +73,7 @@ export function BoardScreen({
           <BulkBar
             selected={selected}
             selectable={open.slice(0, MAX_BULK_ORDERS)}
+            hasMore={query.hasNextPage || open.length > MAX_BULK_ORDERS}
             onSelect={select}
             onDone={report}
           />

@@ -17,11 +17,13 @@ const movableTogether = ['placed', 'confirmed', 'shipped'] as const;
 interface Props {
   selected: StaffOrder[];
   selectable: StaffOrder[];
+  /** The list goes on beyond `selectable`. */
+  hasMore: boolean;
   onSelect: (orders: StaffOrder[]) => void;
   onDone: BulkReport;
 }
 
-export function BulkBar({ selected, selectable, onSelect, onDone }: Props): ReactNode {
+export function BulkBar({ selected, selectable, hasMore, onSelect, onDone }: Props): ReactNode {
   const { t } = useLocale();
   const [moveOrders, { isLoading, error }] = useMoveOrdersMutation();
   const [isAssigning, setIsAssigning] = useState(false);
@@ -50,7 +52,9 @@ export function BulkBar({ selected, selectable, onSelect, onDone }: Props): Reac
               <Row gap="xl">
                 {selected.length < selectable.length && (
                   <LinkText
-                    label={t('board.selectAll', { count: selectable.length })}
+                    label={t(hasMore ? 'board.selectFirst' : 'board.selectAll', {
+                      count: selectable.length,
+                    })}
                     onPress={() => onSelect(selectable)}
                   />
                 )}
