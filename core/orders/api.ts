@@ -32,6 +32,7 @@ export const OrderEvent = z.object({
 export type OrderEvent = z.output<typeof OrderEvent>;
 
 export const Contact = z.object({ name: z.string(), phone: z.string() });
+export type Contact = z.output<typeof Contact>;
 
 export const Order = z.object({
   id: z.string(),

@@ -34,6 +34,11 @@ export const common = strings({
       title: 'No connection',
       hint: 'This page is not saved on your phone. It will open when the signal is back.',
     },
+    call: {
+      button: 'Call',
+      named: 'Call {{name}}',
+      noDialler: 'This device cannot call. Dial {{phone}} from a phone.',
+    },
     discard: {
       title: 'Discard your changes?',
       message: 'What you entered is not saved yet.',
@@ -105,6 +110,11 @@ export const common = strings({
       needsNetwork: 'इसके लिए इंटरनेट चाहिए',
       title: 'इंटरनेट नहीं है',
       hint: 'यह पेज आपके फ़ोन में सेव नहीं है। सिग्नल आते ही खुल जाएगा।',
+    },
+    call: {
+      button: 'फ़ोन करें',
+      named: '{{name}} को फ़ोन करें',
+      noDialler: 'इससे फ़ोन नहीं लग सकता। किसी फ़ोन से {{phone}} मिलाएँ।',
     },
     discard: {
       title: 'बदलाव छोड़ दें?',

@@ -4,7 +4,6 @@ export const help = strings({
   en: {
     talkToUs: 'Talk to us',
     callSupport: 'Call support',
-    noDialler: 'This device cannot call. Dial {{phone}} from a phone.',
     emptyTitle: 'No questions yet',
     emptyHint: 'Answers to common questions will appear here.',
     editor: {
@@ -26,7 +25,6 @@ export const help = strings({
   hi: {
     talkToUs: 'हमसे बात करें',
     callSupport: 'हेल्पलाइन पर फ़ोन करें',
-    noDialler: 'इससे फ़ोन नहीं लग सकता। किसी फ़ोन से {{phone}} मिलाएँ।',
     emptyTitle: 'अभी कोई सवाल नहीं',
     emptyHint: 'आम सवालों के जवाब यहाँ दिखेंगे।',
     editor: {

@@ -64,8 +64,6 @@ export const orders = strings({
       cash: 'Keep {{amount}} in cash ready.',
     },
     courier: 'Bringing your parcel',
-    call: 'Call',
-    callNamed: 'Call {{name}}',
     cancel: {
       button: 'Cancel order',
       title: 'Cancel this order?',
@@ -139,8 +137,6 @@ export const orders = strings({
       cash: '{{amount}} कैश तैयार रखें।',
     },
     courier: 'आपका पार्सल ला रहे हैं',
-    call: 'फ़ोन करें',
-    callNamed: '{{name}} को फ़ोन करें',
     cancel: {
       button: 'ऑर्डर रद्द करें',
       title: 'यह ऑर्डर रद्द करें?',

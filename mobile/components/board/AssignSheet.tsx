@@ -1,6 +1,7 @@
 import type { StaffOrder } from '@halbeej/core/orders/board';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
+import { nameOf } from '@/components/contacts/nameOf';
 import { Button } from '@/components/ui/Button';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -10,7 +11,6 @@ import { Sheet } from '@/components/ui/Sheet';
 import { useLocale } from '@/hooks/useLocale';
 import { useAssignCourierMutation } from '@/store/endpoints/board';
 import { useCouriersQuery } from '@/store/endpoints/courier';
-import { nameOf } from './ContactRow';
 import type { BulkReport } from './useBulkReport';
 
 interface Props {

@@ -4,6 +4,7 @@ import { formatRupees } from '@halbeej/core/values/money';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { nameOf } from '@/components/contacts/nameOf';
 import { useContents } from '@/components/courier/useContents';
 import { OrderStatusPill } from '@/components/orders/OrderStatusPill';
 import { Icon } from '@/components/ui/Icon';
@@ -14,7 +15,6 @@ import { Touchable } from '@/components/ui/Touchable';
 import { layout } from '@/constants/theme';
 import { useDates } from '@/hooks/useDates';
 import { useLocale } from '@/hooks/useLocale';
-import { nameOf } from './ContactRow';
 import { NextStepButton } from './NextStepButton';
 
 interface Props {

@@ -4,7 +4,8 @@ import { isOpen } from '@halbeej/core/orders/status';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AddressText } from '@/components/addresses/AddressText';
-import { CallButton } from '@/components/courier/CallButton';
+import { CallButton } from '@/components/contacts/CallButton';
+import { ContactRow } from '@/components/contacts/ContactRow';
 import { FailedDeliverySheet } from '@/components/courier/FailedDeliverySheet';
 import { NewCodeButton } from '@/components/courier/NewCodeButton';
 import { OrderSection } from '@/components/orders/OrderSection';
@@ -16,7 +17,6 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/hooks/useLocale';
 import { AssignSheet } from './AssignSheet';
-import { ContactRow } from './ContactRow';
 import { useBulkReport } from './useBulkReport';
 
 /** Where an order goes and who takes it there. */

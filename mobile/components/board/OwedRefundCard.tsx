@@ -2,6 +2,7 @@ import type { OwedRefund } from '@halbeej/core/payments/api';
 import { formatRupees } from '@halbeej/core/values/money';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { ContactRow } from '@/components/contacts/ContactRow';
 import { useAttempt } from '@/components/courier/useAttempt';
 import { Button } from '@/components/ui/Button';
 import { Pair } from '@/components/ui/form/Field';
@@ -10,7 +11,6 @@ import { StaffCard } from '@/components/ui/StaffCard';
 import { useDates } from '@/hooks/useDates';
 import { useLocale } from '@/hooks/useLocale';
 import { useRetryRefundMutation } from '@/store/endpoints/board';
-import { ContactRow } from './ContactRow';
 
 const tones = { refused: 'red', late: 'amber', sent: 'blue' } as const;
 

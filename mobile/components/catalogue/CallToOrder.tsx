@@ -1,8 +1,7 @@
-import { formatHelpline } from '@halbeej/core/shop/helpline';
 import type { ReactNode } from 'react';
+import { useCall } from '@/components/contacts/useCall';
 import { Button } from '@/components/ui/Button';
 import { useToast } from '@/components/ui/Toast';
-import { call } from '@/device/call';
 import { useLocale } from '@/hooks/useLocale';
 import { useShop } from '@/hooks/useShop';
 
@@ -10,13 +9,10 @@ import { useShop } from '@/hooks/useShop';
 export function CallToOrder({ name }: { name?: string }): ReactNode {
   const { t } = useLocale();
   const toast = useToast();
+  const call = useCall();
   const phone = useShop()?.supportPhone;
   const label = t('catalogue.callToOrder');
-
-  const dial = async (): Promise<void> => {
-    if (!phone) toast(t('catalogue.noNumber'));
-    else if (!(await call(phone))) toast(t('catalogue.callUs', { phone: formatHelpline(phone) }));
-  };
+  const dial = (): void => (phone ? call(phone) : toast(t('catalogue.noNumber')));
 
   if (!name) return <Button icon="call" label={label} onPress={dial} />;
   return (

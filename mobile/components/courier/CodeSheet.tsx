@@ -1,6 +1,7 @@
 import { DELIVERY_CODE_LENGTH, Handover, type Parcel } from '@halbeej/core/delivery/api';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
+import { HelplineButton } from '@/components/contacts/HelplineButton';
 import { Button } from '@/components/ui/Button';
 import { CodeBoxes } from '@/components/ui/CodeBoxes';
 import { useSubmit } from '@/components/ui/form/useSubmit';
@@ -9,7 +10,6 @@ import { Notice, ProblemNotice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useToast } from '@/components/ui/Toast';
-import { call } from '@/device/call';
 import { useLocale } from '@/hooks/useLocale';
 import { useShop } from '@/hooks/useShop';
 import { useUser } from '@/hooks/useUser';
@@ -84,11 +84,7 @@ function CodeLocked({ parcel: { id, number }, onClose }: Props): ReactNode {
   const isStaff = useUser()?.role === 'staff';
   const shopPhone = useShop()?.supportPhone;
   const callShop = shopPhone ? (
-    <Button
-      icon="call-outline"
-      label={t('courier.code.callShop')}
-      onPress={() => call(shopPhone)}
-    />
+    <HelplineButton label={t('courier.code.callShop')} phone={shopPhone} />
   ) : null;
   return (
     <Sheet

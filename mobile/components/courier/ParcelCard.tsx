@@ -1,6 +1,7 @@
 import type { Parcel } from '@halbeej/core/delivery/api';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { CallButton } from '@/components/contacts/CallButton';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconLine } from '@/components/ui/IconLine';
@@ -10,7 +11,6 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { radius, space } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
-import { CallButton } from './CallButton';
 import { CashDue } from './CashDue';
 import { StartButton } from './SettingOut';
 import { useContents } from './useContents';

@@ -1,8 +1,8 @@
 import type { Dashboard } from '@halbeej/core/dashboard/api';
-import { formatPhone } from '@halbeej/core/values/digits';
 import { formatRupees } from '@halbeej/core/values/money';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
+import { nameOf } from '@/components/contacts/nameOf';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ConfirmDialog } from '@/components/ui/Dialog';
@@ -29,7 +29,7 @@ export function CourierCash({ couriers, onChanged }: Props): ReactNode {
       <SectionHeader title={t('dashboard.cash.title')} />
       <View>
         {couriers.map(({ id, cashInHandPaise: amountPaise, ...courier }) => {
-          const name = courier.name || formatPhone(courier.phone);
+          const name = nameOf(courier);
           return (
             <PanelRow key={id} title={name}>
               <Text variant="price">{formatRupees(amountPaise)}</Text>

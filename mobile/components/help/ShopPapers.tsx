@@ -2,13 +2,13 @@ import type { ShopDetails } from '@halbeej/core/shop/api';
 import { licenceKinds, licenceLabels } from '@halbeej/core/shop/licences';
 import { formatHelpline } from '@halbeej/core/shop/helpline';
 import type { ReactNode } from 'react';
+import { HelplineButton } from '@/components/contacts/HelplineButton';
 import { OrderSection } from '@/components/orders/OrderSection';
 import { Card } from '@/components/ui/Card';
 import { DetailRows } from '@/components/ui/DetailRows';
 import { IconLine } from '@/components/ui/IconLine';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/hooks/useLocale';
-import { HelplineButton } from './HelplineButton';
 
 /** What staff have not entered yet is left out. */
 export function ShopPapers({ shop }: { shop: ShopDetails }): ReactNode {

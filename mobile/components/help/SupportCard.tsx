@@ -1,6 +1,7 @@
 import { formatHelpline } from '@halbeej/core/shop/helpline';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { HelplineButton } from '@/components/contacts/HelplineButton';
 import { Card } from '@/components/ui/Card';
 import { IconDisc } from '@/components/ui/IconDisc';
 import { IconLine } from '@/components/ui/IconLine';
@@ -9,7 +10,6 @@ import { Text } from '@/components/ui/Text';
 import { scale, space } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
 import { useShop } from '@/hooks/useShop';
-import { HelplineButton } from './HelplineButton';
 
 export function SupportCard(): ReactNode {
   const { t, local } = useLocale();

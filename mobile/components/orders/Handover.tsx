@@ -2,14 +2,13 @@ import type { Order } from '@halbeej/core/orders/api';
 import { formatRupees } from '@halbeej/core/values/money';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { CallButton } from '@/components/contacts/CallButton';
 import { Avatar } from '@/components/ui/Avatar';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { CodeBoxes } from '@/components/ui/CodeBoxes';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
-import { call } from '@/device/call';
 import { useLocale } from '@/hooks/useLocale';
 
 /** What a buyer needs at the gate: the code, the cash to have ready, and who is coming. */
@@ -46,14 +45,7 @@ export function Handover({ order }: { order: Order }): ReactNode {
               <Text variant="strong">{courier.name}</Text>
               <Text color="muted">{t('orders.courier')}</Text>
             </View>
-            <Button
-              compact
-              variant="secondary"
-              icon="call-outline"
-              label={t('orders.call')}
-              aria-label={t('orders.callNamed', { name: courier.name })}
-              onPress={() => call(courier.phone)}
-            />
+            <CallButton {...courier} />
           </Row>
         </Card>
       )}

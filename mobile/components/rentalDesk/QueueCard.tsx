@@ -1,7 +1,7 @@
 import { formatRupees } from '@halbeej/core/values/money';
 import { router } from 'expo-router';
 import type { ComponentProps, ReactNode } from 'react';
-import { nameOf } from '@/components/board/ContactRow';
+import { nameOf } from '@/components/contacts/nameOf';
 import { RentalStatusPill } from '@/components/rentals/RentalStatusPill';
 import { StaffCard } from '@/components/ui/StaffCard';
 import { useDates } from '@/hooks/useDates';

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { ContactRow } from '@/components/board/ContactRow';
+import { ContactRow } from '@/components/contacts/ContactRow';
 import { usePolling } from '@/components/courier/usePolling';
 import { RentalCard } from '@/components/rentals/RentalCard';
 import { RentalRecord } from '@/components/rentals/RentalRecord';

@@ -4,7 +4,7 @@ import { formatRupees } from '@halbeej/core/values/money';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { ContactRow } from '@/components/board/ContactRow';
+import { ContactRow } from '@/components/contacts/ContactRow';
 import { OrderSection } from '@/components/orders/OrderSection';
 import { ProblemReports } from '@/components/tickets/ProblemReports';
 import { Card } from '@/components/ui/Card';

@@ -1,7 +1,7 @@
 import { type Member, RoleGrant } from '@halbeej/core/team/api';
-import { formatPhone } from '@halbeej/core/values/digits';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
+import { nameOf } from '@/components/contacts/nameOf';
 import { ConfirmDialog } from '@/components/ui/Dialog';
 import { ChipsField } from '@/components/ui/form/ChipsField';
 import { EditorSheet } from '@/components/ui/form/EditorSheet';
@@ -23,7 +23,7 @@ export function MemberSheet({
   const [isRemoving, setIsRemoving] = useState(false);
   const form = useZodForm(RoleGrant, member ?? { phone: '', name: '', role: 'courier' });
   const { control } = form;
-  const name = member && (member.name || formatPhone(member.phone));
+  const name = member && nameOf(member);
   const roles = (['courier', 'staff'] as const).map((value) => ({
     value,
     label: t(`team.roles.${value}`),

@@ -1,7 +1,7 @@
 import type { StaffTicket } from '@halbeej/core/tickets/api';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { ContactRow } from '@/components/board/ContactRow';
+import { ContactRow } from '@/components/contacts/ContactRow';
 import { usePolling } from '@/components/courier/usePolling';
 import { Replies } from '@/components/tickets/Replies';
 import { ComplaintCard } from '@/components/tickets/TicketCard';

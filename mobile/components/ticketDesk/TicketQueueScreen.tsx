@@ -1,7 +1,7 @@
 import { type QueueView, queueViews, type TicketSummary } from '@halbeej/core/tickets/api';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { nameOf } from '@/components/board/ContactRow';
+import { nameOf } from '@/components/contacts/nameOf';
 import { usePolling } from '@/components/courier/usePolling';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';

@@ -3,7 +3,7 @@ import { maskedUic } from '@halbeej/core/uic/masked';
 import { stageOf } from '@halbeej/core/uic/status';
 import { formatRupees } from '@halbeej/core/values/money';
 import { type ReactNode, useState } from 'react';
-import { ContactRow } from '@/components/board/ContactRow';
+import { ContactRow } from '@/components/contacts/ContactRow';
 import { useAttempt } from '@/components/courier/useAttempt';
 import { usePolling } from '@/components/courier/usePolling';
 import { Button } from '@/components/ui/Button';

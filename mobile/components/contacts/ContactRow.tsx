@@ -1,19 +1,10 @@
+import type { Contact } from '@halbeej/core/orders/api';
 import { formatPhone } from '@halbeej/core/values/digits';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CallButton } from '@/components/courier/CallButton';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-
-interface Contact {
-  name: string;
-  phone: string;
-}
-
-/** Someone who was given a role before they ever signed in has no name yet. */
-export function nameOf({ name, phone }: Contact): string {
-  return name || formatPhone(phone);
-}
+import { CallButton } from './CallButton';
 
 export function ContactRow({
   contact,
