@@ -1,8 +1,8 @@
 import type { PricedCart } from '@halbeej/core/cart/api';
 import { qtyIn, withoutEndedOffers } from '@halbeej/core/cart/edits';
-import type { Query } from '@/components/ui/query';
 import { selectCart, selectUnsaved } from '@/store/cart/draft';
 import { useCartQuery } from '@/store/endpoints/cart';
+import type { Query } from '@/store/query';
 import { useFreshOnFocus } from './useFreshOnFocus';
 import { useHasEnded } from './useHasEnded';
 import { useIsOnline } from './useIsOnline';

@@ -1,6 +1,6 @@
 import type { Home } from '@halbeej/core/home/api';
-import type { Query } from '@/components/ui/query';
 import { useGuestHomeQuery, useMyHomeQuery } from '@/store/endpoints/home';
+import type { Query } from '@/store/query';
 import { useUser } from './useUser';
 
 /** After signing in, the guest's Home stays on screen until the buyer's own arrives. */

@@ -45,6 +45,12 @@ export const common = strings({
       confirm: 'Discard',
       keep: 'Keep editing',
     },
+    stale: {
+      title: 'Someone else changed this',
+      message:
+        'Nothing was saved. Bring in their changes, check the form and save again. What you typed stays.',
+      confirm: 'Bring in their changes',
+    },
     pictures: {
       numbered: 'Picture {{number}} of {{total}}',
       add: 'Add picture',
@@ -121,6 +127,11 @@ export const common = strings({
       message: 'आपने जो भरा है, वह अभी सेव नहीं हुआ।',
       confirm: 'छोड़ दें',
       keep: 'भरते रहें',
+    },
+    stale: {
+      title: 'इसे किसी और ने बदल दिया है',
+      message: 'कुछ सेव नहीं हुआ। उनके बदलाव लें, फ़ॉर्म जाँचें और फिर सेव करें। आपका लिखा बना रहेगा।',
+      confirm: 'उनके बदलाव लें',
     },
     pictures: {
       numbered: '{{total}} में से फ़ोटो {{number}}',

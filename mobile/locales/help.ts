@@ -36,7 +36,7 @@ export const help = strings({
       topicHint: 'एक विषय के सवाल साथ में दिखते हैं।',
       question: 'सवाल',
       answer: 'जवाब',
-      noHindi: 'हिन्दी नहीं है',
+      noHindi: 'हिन्दी नहीं',
       moveUp: 'ऊपर करें: {{name}}',
       moveDown: 'नीचे करें: {{name}}',
       remove: 'सवाल हटाएँ',

@@ -58,12 +58,6 @@ export const productEditor = strings({
       after: 'The stock will be {{units}}.',
       note: 'Note (optional)',
     },
-    stale: {
-      title: 'Someone else changed this',
-      message:
-        'Nothing was saved. Bring in their changes, check the form and save again. What you typed stays.',
-      confirm: 'Bring in their changes',
-    },
   },
   hi: {
     add: 'नया सामान जोड़ें',
@@ -121,11 +115,6 @@ export const productEditor = strings({
       counted: 'गिनती में कितने नग',
       after: 'स्टॉक {{units}} हो जाएगा।',
       note: 'नोट (ज़रूरी नहीं)',
-    },
-    stale: {
-      title: 'इसे किसी और ने बदल दिया है',
-      message: 'कुछ सेव नहीं हुआ। उनके बदलाव लें, फ़ॉर्म जाँचें और फिर सेव करें। आपका लिखा बना रहेगा।',
-      confirm: 'उनके बदलाव लें',
     },
   },
 });

@@ -47,7 +47,7 @@ export const staff = strings({
       orders: 'ऑर्डर और पैसा',
       catalogue: 'सामान की सूची',
       rentals: 'मशीन किराया',
-      support: 'सहायता',
+      support: 'मदद और शिकायत',
       shop: 'दुकान',
     },
     pages: {

@@ -2,12 +2,12 @@ import type { BoardView } from '@halbeej/core/orders/board';
 import { openStatuses } from '@halbeej/core/orders/status';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { usePolling } from '@/components/courier/usePolling';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { SearchField } from '@/components/ui/SearchField';
 import { layout, space } from '@/constants/theme';
 import { useFreshOnFocus } from '@/hooks/useFreshOnFocus';
 import { useLocale } from '@/hooks/useLocale';
+import { usePolling } from '@/hooks/usePolling';
 import { useBoardCountsQuery } from '@/store/endpoints/board';
 
 export type Shown = BoardView | 'all';

@@ -8,12 +8,12 @@ import { CallButton } from '@/components/contacts/CallButton';
 import { ContactRow } from '@/components/contacts/ContactRow';
 import { FailedDeliverySheet } from '@/components/courier/FailedDeliverySheet';
 import { NewCodeButton } from '@/components/courier/NewCodeButton';
-import { OrderSection } from '@/components/orders/OrderSection';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { LinkText } from '@/components/ui/LinkText';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
+import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/hooks/useLocale';
 import { AssignSheet } from './AssignSheet';
@@ -28,7 +28,7 @@ export function DeliveryPanel({ order }: { order: StaffOrder }): ReactNode {
 
   return (
     <>
-      <OrderSection title={t('orders.address')}>
+      <Section title={t('orders.address')}>
         <Card>
           <Row>
             <View style={styles.address}>
@@ -41,9 +41,9 @@ export function DeliveryPanel({ order }: { order: StaffOrder }): ReactNode {
             <ContactRow contact={buyer} caption={t('board.orderedBy')} />
           )}
         </Card>
-      </OrderSection>
+      </Section>
       {(courier || isOpen(status)) && (
-        <OrderSection title={t('board.courier.title')}>
+        <Section title={t('board.courier.title')}>
           <Card>
             {courier ? <ContactRow contact={courier} /> : null}
             {isOpen(status) && (
@@ -57,7 +57,7 @@ export function DeliveryPanel({ order }: { order: StaffOrder }): ReactNode {
             )}
           </Card>
           {status === 'out_for_delivery' && <AtTheDoor order={order} />}
-        </OrderSection>
+        </Section>
       )}
       {isAssigning && (
         <AssignSheet orders={[order]} onDone={report} onClose={() => setIsAssigning(false)} />

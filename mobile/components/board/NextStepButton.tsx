@@ -1,8 +1,8 @@
 import type { StaffOrder } from '@halbeej/core/orders/board';
 import { isOpen, nextStep } from '@halbeej/core/orders/status';
 import type { ReactNode } from 'react';
-import { useAttempt } from '@/components/courier/useAttempt';
 import { Button } from '@/components/ui/Button';
+import { useAttempt } from '@/components/ui/useAttempt';
 import { useLocale } from '@/hooks/useLocale';
 import { useMoveOrderMutation } from '@/store/endpoints/board';
 

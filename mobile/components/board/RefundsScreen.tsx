@@ -1,7 +1,6 @@
 import { type OwedRefund, PaidByHand } from '@halbeej/core/payments/api';
 import { formatRupees } from '@halbeej/core/values/money';
 import { type ReactNode, useState } from 'react';
-import { usePolling } from '@/components/courier/usePolling';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { EditorSheet } from '@/components/ui/form/EditorSheet';
@@ -12,6 +11,7 @@ import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { useFreshOnFocus } from '@/hooks/useFreshOnFocus';
 import { useLocale } from '@/hooks/useLocale';
+import { usePolling } from '@/hooks/usePolling';
 import { useOwedRefundsInfiniteQuery, useRefundByHandMutation } from '@/store/endpoints/board';
 import { OwedRefundCard } from './OwedRefundCard';
 

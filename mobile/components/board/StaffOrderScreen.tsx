@@ -1,13 +1,11 @@
 import type { StaffOrder } from '@halbeej/core/orders/board';
 import { isOpen, stillInShop } from '@halbeej/core/orders/status';
 import { type ReactNode, useState } from 'react';
-import { usePolling } from '@/components/courier/usePolling';
 import { InvoiceLinks } from '@/components/invoices/InvoiceLinks';
 import { ArrivalLine } from '@/components/orders/ArrivalLine';
 import { OrderHeading } from '@/components/orders/OrderHeading';
 import { OrderLines } from '@/components/orders/OrderLines';
 import { OrderPayment } from '@/components/orders/OrderPayment';
-import { OrderSection } from '@/components/orders/OrderSection';
 import { OrderSummary } from '@/components/orders/OrderSummary';
 import { OrderTimeline } from '@/components/orders/OrderTimeline';
 import { ActionBar } from '@/components/ui/ActionBar';
@@ -16,9 +14,11 @@ import { Card } from '@/components/ui/Card';
 import { IconLine } from '@/components/ui/IconLine';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
 import { TwoColumns } from '@/components/ui/TwoColumns';
 import { useFreshOnFocus } from '@/hooks/useFreshOnFocus';
 import { useLocale } from '@/hooks/useLocale';
+import { usePolling } from '@/hooks/usePolling';
 import { useStaffOrderQuery } from '@/store/endpoints/board';
 import { CancelSheet } from './CancelSheet';
 import { DeliveryPanel } from './DeliveryPanel';
@@ -80,7 +80,7 @@ function Details({
             <ArrivalLine order={order} />
             {order.byPhone && <IconLine icon="call-outline" text={t('board.byPhone')} />}
           </Card>
-          <OrderSection title={t('orders.items')}>
+          <Section title={t('orders.items')}>
             <OrderLines items={order.items} />
             {stillInShop.includes(order.status) && (
               <Button
@@ -91,20 +91,20 @@ function Details({
                 onPress={() => onOpen('lots')}
               />
             )}
-          </OrderSection>
+          </Section>
           <DeliveryPanel order={order} />
         </>
       }
       second={
         <>
-          <OrderSection title={t('orders.progress')}>
+          <Section title={t('orders.progress')}>
             <OrderTimeline events={order.events} />
-          </OrderSection>
-          <OrderSection title={t('orders.payment')}>
+          </Section>
+          <Section title={t('orders.payment')}>
             <OrderPayment order={order} />
             <OrderSummary totals={order} />
             <InvoiceLinks order={order} />
-          </OrderSection>
+          </Section>
           {isOpen(order.status) && (
             <Button
               variant="danger"

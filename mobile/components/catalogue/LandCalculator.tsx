@@ -7,11 +7,11 @@ import { StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Field, Pair } from '@/components/ui/form/Field';
 import { NumberField } from '@/components/ui/form/NumberField';
+import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
 import { PackMix } from './PackMix';
-import { Section } from './Section';
 import type { LandForm } from './useLandForm';
 
 interface Props {

@@ -6,13 +6,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
+import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, radius, space } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
 import { useAppDispatch } from '@/hooks/useStore';
 import { cardOpened } from './openedCard';
-import { Section } from './Section';
 import { useUnitPrice } from './useUnitPrice';
 
 function smallestFirst(a: ProductCard, b: ProductCard): number {

@@ -5,9 +5,9 @@ import { cropLabels, soilLabels } from '@halbeej/core/values/farming';
 import type { ReactNode } from 'react';
 import { Card } from '@/components/ui/Card';
 import { DetailRows } from '@/components/ui/DetailRows';
+import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/hooks/useLocale';
-import { Section } from './Section';
 
 export function ProductFacts({ product }: { product: Product }): ReactNode {
   const { t, local, language } = useLocale();

@@ -1,7 +1,7 @@
 import type { ProductCard as Card } from '@halbeej/core/catalogue/card';
 import type { ReactNode } from 'react';
 import { PagedList } from '@/components/ui/PagedList';
-import type { PagedQuery } from '@/components/ui/query';
+import type { PagedQuery } from '@/store/query';
 import { CARD_HEIGHT, ProductCard } from './ProductCard';
 
 // Two columns fit the narrowest phones, which are 320 wide.

@@ -5,7 +5,6 @@ import { AddressPicker } from '@/components/addresses/AddressPicker';
 import { CashLimitNotice } from '@/components/cart/CashLimitNotice';
 import { EmptyCart } from '@/components/cart/EmptyCart';
 import { OrderLines } from '@/components/orders/OrderLines';
-import { OrderSection } from '@/components/orders/OrderSection';
 import { OrderSummary } from '@/components/orders/OrderSummary';
 import { OpenPaymentNotice } from '@/components/payments/OpenPaymentNotice';
 import { PaymentChoices } from '@/components/payments/PaymentChoices';
@@ -15,6 +14,7 @@ import { Button } from '@/components/ui/Button';
 import { Notice, ProblemNotice } from '@/components/ui/Notice';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
 import { useCart } from '@/hooks/useCart';
 import { useLocale } from '@/hooks/useLocale';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
@@ -94,24 +94,24 @@ function Review({ cart, choices }: { cart: PricedCart; choices: OrderChoices }):
   const { address, offered, choice } = choices;
   return (
     <>
-      <OrderSection title={t('checkout.deliverTo')}>
+      <Section title={t('checkout.deliverTo')}>
         <AddressBox
           address={address}
           onSelect={({ id }) => dispatch(checkoutChanged({ addressId: id }))}
         />
         {address && <DeliveryNote pin={address.pin} />}
-      </OrderSection>
-      <OrderSection title={t('orders.items')}>
+      </Section>
+      <Section title={t('orders.items')}>
         <OrderLines items={cart.items} />
-      </OrderSection>
-      <OrderSection title={t('checkout.payBy')}>
+      </Section>
+      <Section title={t('checkout.payBy')}>
         <PaymentChoices
           choices={offered}
           value={choice}
           overCashLimit={!cart.cashAllowed}
           onChange={(next) => dispatch(checkoutChanged({ choice: next }))}
         />
-      </OrderSection>
+      </Section>
       <OrderSummary totals={cart} />
     </>
   );

@@ -14,13 +14,13 @@ import { usePullToRefresh } from '@/components/ui/usePullToRefresh';
 import { layout, space } from '@/constants/theme';
 import { useFreshOnFocus } from '@/hooks/useFreshOnFocus';
 import { useLocale } from '@/hooks/useLocale';
+import { usePolling } from '@/hooks/usePolling';
 import { useRoundQuery } from '@/store/endpoints/courier';
 import { CodeSheet } from './CodeSheet';
 import { DeliveredToday, ParcelGoneDialog, ToBringBack } from './EndedParcels';
 import { FailedDeliverySheet } from './FailedDeliverySheet';
 import { ParcelCard } from './ParcelCard';
 import { StartAllBar } from './SettingOut';
-import { usePolling } from './usePolling';
 
 export function CourierScreen(): ReactNode {
   const { t } = useLocale();

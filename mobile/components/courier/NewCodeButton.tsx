@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
+import { useAttempt } from '@/components/ui/useAttempt';
 import { useLocale } from '@/hooks/useLocale';
 import { useReissueCodeMutation } from '@/store/endpoints/courier';
-import { useAttempt } from './useAttempt';
 
 export function NewCodeButton({ orderId }: { orderId: string }): ReactNode {
   const { t } = useLocale();

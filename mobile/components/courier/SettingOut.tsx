@@ -3,9 +3,9 @@ import { unlessAlready } from '@/components/orders/unlessAlready';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/Dialog';
+import { useAttempt } from '@/components/ui/useAttempt';
 import { useLocale } from '@/hooks/useLocale';
 import { useSetOutMutation } from '@/store/endpoints/courier';
-import { useAttempt } from './useAttempt';
 
 function useSetOut(): [setOut: (id: string) => Promise<unknown>, isLoading: boolean] {
   const [send, { isLoading }] = useSetOutMutation();

@@ -8,6 +8,7 @@ import { Skeleton, SkeletonList } from '@/components/ui/Skeleton';
 import { TwoColumns } from '@/components/ui/TwoColumns';
 import { useFreshOnFocus } from '@/hooks/useFreshOnFocus';
 import { useLocale } from '@/hooks/useLocale';
+import { usePolling } from '@/hooks/usePolling';
 import { useDashboardQuery } from '@/store/endpoints/dashboard';
 import { AttentionList } from './AttentionList';
 import { CourierCash } from './CourierCash';
@@ -19,9 +20,7 @@ import { SalesTiles } from './SalesTiles';
 export function DashboardScreen(): ReactNode {
   const { t } = useLocale();
   const router = useRouter();
-  const query = useFreshOnFocus(
-    useDashboardQuery(undefined, { pollingInterval: 30 * SECOND, skipPollingIfUnfocused: true }),
-  );
+  const query = useFreshOnFocus(useDashboardQuery(undefined, usePolling(30 * SECOND)));
   return (
     <Screen
       wide

@@ -2,11 +2,11 @@ import type { Blocker, DeletionPreview } from '@halbeej/core/deletion/api';
 import { formatRupees } from '@halbeej/core/values/money';
 import { type Href, router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { OrderSection } from '@/components/orders/OrderSection';
 import { Card } from '@/components/ui/Card';
 import { IconLine } from '@/components/ui/IconLine';
 import { LinkText } from '@/components/ui/LinkText';
 import { Notice } from '@/components/ui/Notice';
+import { Section } from '@/components/ui/Section';
 import { useLocale } from '@/hooks/useLocale';
 
 function pageOf(blocker: Blocker): Href {
@@ -33,7 +33,7 @@ export function Consequences({ preview }: { preview: DeletionPreview }): ReactNo
   const { blockers, orders, rentals, tickets, owedPaise } = preview;
   if (blockers.length > 0) {
     return (
-      <OrderSection title={t('deletion.notYet')}>
+      <Section title={t('deletion.notYet')}>
         {blockers.map((blocker) => {
           const text = t(`deletion.blockers.${blocker.kind}`, { replace: blocker });
           const label = t('deletion.open');
@@ -48,7 +48,7 @@ export function Consequences({ preview }: { preview: DeletionPreview }): ReactNo
             </Notice>
           );
         })}
-      </OrderSection>
+      </Section>
     );
   }
 
@@ -65,13 +65,13 @@ export function Consequences({ preview }: { preview: DeletionPreview }): ReactNo
   return (
     <>
       {ending.length > 0 && (
-        <OrderSection title={t('deletion.ends.title')}>
+        <Section title={t('deletion.ends.title')}>
           <Card>
             {ending.map((text) => (
               <IconLine key={text} icon="close-circle-outline" color="red" text={text} />
             ))}
           </Card>
-        </OrderSection>
+        </Section>
       )}
       {owedPaise > 0 && (
         <Notice tone="blue" text={t('deletion.owed', { amount: formatRupees(owedPaise) })} />

@@ -1,12 +1,12 @@
 import type { ShopProfile } from '@halbeej/core/shop/api';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { OrderSection } from '@/components/orders/OrderSection';
 import type { IconName } from '@/components/ui/Icon';
 import { LinkText } from '@/components/ui/LinkText';
 import { Notice } from '@/components/ui/Notice';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
 import { useLocale } from '@/hooks/useLocale';
 import type { about } from '@/locales/about';
 import { useShopQuery } from '@/store/endpoints/shop';
@@ -41,7 +41,7 @@ export function AboutScreen(): ReactNode {
         {(shop) => (
           <>
             <ShopPapers shop={shop} />
-            <OrderSection title={t('about.whoGetsWhat')}>
+            <Section title={t('about.whoGetsWhat')}>
               <Notice tone="green" icon="shield-checkmark-outline" text={t('about.promise')} />
               {recipients
                 .filter(({ feature }) => !feature || shop.features[feature])
@@ -53,7 +53,7 @@ export function AboutScreen(): ReactNode {
                     text={t(`about.recipients.${name}.what`)}
                   />
                 ))}
-            </OrderSection>
+            </Section>
             <LinkText
               chevron
               label={t('about.howToDelete')}

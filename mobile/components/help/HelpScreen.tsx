@@ -1,13 +1,13 @@
 import { byTopic } from '@halbeej/core/faq/topics';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { OrderSection } from '@/components/orders/OrderSection';
 import { Accordion } from '@/components/ui/Accordion';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { LinkText } from '@/components/ui/LinkText';
 import { Notice } from '@/components/ui/Notice';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
 import { SkeletonList } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { layout } from '@/constants/theme';
@@ -34,7 +34,7 @@ export function HelpScreen(): ReactNode {
       >
         {({ items }) =>
           byTopic(items).map(({ name, entries }) => (
-            <OrderSection key={name.en} title={local(name)}>
+            <Section key={name.en} title={local(name)}>
               {entries.map(({ id, question, answer }) => (
                 <Accordion key={id} title={local(question)}>
                   <Text selectable variant="large">
@@ -42,7 +42,7 @@ export function HelpScreen(): ReactNode {
                   </Text>
                 </Accordion>
               ))}
-            </OrderSection>
+            </Section>
           ))
         }
       </QueryState>

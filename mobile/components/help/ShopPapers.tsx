@@ -3,10 +3,10 @@ import { licenceKinds, licenceLabels } from '@halbeej/core/shop/licences';
 import { formatHelpline } from '@halbeej/core/shop/helpline';
 import type { ReactNode } from 'react';
 import { HelplineButton } from '@/components/contacts/HelplineButton';
-import { OrderSection } from '@/components/orders/OrderSection';
 import { Card } from '@/components/ui/Card';
 import { DetailRows } from '@/components/ui/DetailRows';
 import { IconLine } from '@/components/ui/IconLine';
+import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/hooks/useLocale';
 
@@ -28,7 +28,7 @@ export function ShopPapers({ shop }: { shop: ShopDetails }): ReactNode {
         <DetailRows rows={[{ label: t('about.gstin'), value: shop.gstin }, ...licences]} />
       </Card>
       {name || phone || email ? (
-        <OrderSection title={t('about.officer.title')}>
+        <Section title={t('about.officer.title')}>
           <Text color="muted">{t('about.officer.hint')}</Text>
           <Card>
             {name ? <Text variant="strong">{name}</Text> : null}
@@ -41,7 +41,7 @@ export function ShopPapers({ shop }: { shop: ShopDetails }): ReactNode {
               />
             ) : null}
           </Card>
-        </OrderSection>
+        </Section>
       ) : null}
     </>
   );

@@ -52,7 +52,7 @@ function subjectOf(
   { t, local, language }: Locale,
 ): string {
   if (!subject) return t('history.deletedAccount');
-  if (kind === 'order') return t('history.order', { number: subject.en });
+  if (kind === 'order') return t('orders.number', { number: subject.en });
   return [local(subject), packSize && packSizeIn(packSize, language)].filter(Boolean).join(', ');
 }
 

@@ -5,6 +5,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { useLocale } from '@/hooks/useLocale';
+import { usePolling } from '@/hooks/usePolling';
 import { useInvoicesInfiniteQuery, useWaitingInvoicesQuery } from '@/store/endpoints/invoices';
 import { InvoiceRow } from './InvoiceRow';
 import { WaitingInvoices } from './WaitingInvoices';
@@ -13,11 +14,7 @@ export function InvoicesScreen(): ReactNode {
   const { t } = useLocale();
   const [editedId, setEditedId] = useState<string>();
   const invoices = useInvoicesInfiniteQuery({ query: {} });
-  const { data: waiting } = useWaitingInvoicesQuery(undefined, {
-    pollingInterval: 5 * SECOND,
-    skipPollingIfUnfocused: true,
-    refetchOnMountOrArgChange: true,
-  });
+  const { data: waiting } = useWaitingInvoicesQuery(undefined, usePolling(5 * SECOND));
 
   // The server issues waiting invoices in the background, and the count shows when it has.
   const { refetch } = invoices;

@@ -1,5 +1,5 @@
-import type { PagedQuery } from '@/components/ui/query';
 import { useHasEnded } from '@/hooks/useHasEnded';
+import type { PagedQuery } from '@/store/query';
 
 /** A list without the offers or deals that have ended since it was read or saved. */
 export function useUnexpired<Item>(

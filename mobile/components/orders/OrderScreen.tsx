@@ -9,6 +9,7 @@ import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
 import { useLocale } from '@/hooks/useLocale';
 import { ArrivalLine } from './ArrivalLine';
 import { CancelOrder } from './CancelOrder';
@@ -16,7 +17,6 @@ import { Handover } from './Handover';
 import { OrderHeading } from './OrderHeading';
 import { OrderLines } from './OrderLines';
 import { OrderPayment } from './OrderPayment';
-import { OrderSection } from './OrderSection';
 import { OrderSummary } from './OrderSummary';
 import { OrderTimeline } from './OrderTimeline';
 import { Thanks } from './Thanks';
@@ -49,10 +49,10 @@ function Details({ order }: { order: Order }): ReactNode {
       {isMoneyTheNews && order.refunds.length === 0 && (
         <Notice tone="blue" text={t('payments.failureHint')} />
       )}
-      <OrderSection title={t('orders.progress')}>
+      <Section title={t('orders.progress')}>
         <OrderTimeline events={order.events} />
-      </OrderSection>
-      <OrderSection title={t('orders.items')}>
+      </Section>
+      <Section title={t('orders.items')}>
         <OrderLines
           items={order.items}
           onOpen={({ productId }) => router.push(`/product/${productId}`)}
@@ -62,17 +62,17 @@ function Details({ order }: { order: Order }): ReactNode {
             )
           }
         />
-      </OrderSection>
-      <OrderSection title={t('orders.payment')}>
+      </Section>
+      <Section title={t('orders.payment')}>
         {!isMoneyTheNews && <OrderPayment order={order} />}
         <OrderSummary totals={order} />
         <InvoiceLinks order={order} />
-      </OrderSection>
-      <OrderSection title={t('orders.address')}>
+      </Section>
+      <Section title={t('orders.address')}>
         <Card>
           <AddressText address={order.addressSnapshot} />
         </Card>
-      </OrderSection>
+      </Section>
       <ProblemReports about={{ kind: 'order', id: order.id }} />
       <CancelOrder order={order} />
     </>

@@ -1,9 +1,8 @@
 import type { Order } from '@halbeej/core/orders/api';
 import { SECOND } from '@halbeej/core/values/time';
-import { useIsFocused } from '@react-navigation/native';
-import type { PagedQuery, Query } from '@/components/ui/query';
 import { useFreshOnFocus } from '@/hooks/useFreshOnFocus';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { usePolling } from '@/hooks/usePolling';
 import { useSavedAt } from '@/hooks/useSavedAt';
 import { useAppSelector } from '@/hooks/useStore';
 import {
@@ -12,6 +11,7 @@ import {
   useOrderQuery,
   useOrdersInfiniteQuery,
 } from '@/store/endpoints/orders';
+import type { PagedQuery, Query } from '@/store/query';
 
 const REFRESH_EVERY = 10 * SECOND;
 
@@ -23,10 +23,7 @@ export function useOrders(): PagedQuery<Order> {
 
 /** An order, polled while in view. The list's copy stands in whenever it has got further. */
 export function useLiveOrder(id: string): Query<Order> {
-  const pollingInterval = useIsFocused() ? REFRESH_EVERY : 0;
-  const query = useFreshOnFocus(
-    useOrderQuery({ params: { id } }, { pollingInterval, skipPollingIfUnfocused: true }),
-  );
+  const query = useFreshOnFocus(useOrderQuery({ params: { id } }, usePolling(REFRESH_EVERY)));
   const isOnline = useIsOnline();
   // After a restart with no signal, this brings in the list that the phone has saved.
   useOrdersInfiniteQuery(tenAtATime, { skip: isOnline });

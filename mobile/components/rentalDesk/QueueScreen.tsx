@@ -1,12 +1,12 @@
 import { type RentalQueue, rentalQueues } from '@halbeej/core/rentals/api';
 import { type ReactNode, useState } from 'react';
-import { usePolling } from '@/components/courier/usePolling';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { useDebounced } from '@/hooks/useDebounced';
 import { useFreshOnFocus } from '@/hooks/useFreshOnFocus';
 import { useLocale } from '@/hooks/useLocale';
+import { usePolling } from '@/hooks/usePolling';
 import { useRentalQueueInfiniteQuery } from '@/store/endpoints/rentalDesk';
 import { QueueCard } from './QueueCard';
 import type { RentalTask } from './RentalSteps';

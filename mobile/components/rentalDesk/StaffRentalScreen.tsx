@@ -1,12 +1,12 @@
 import { type ReactNode, useState } from 'react';
 import { ContactRow } from '@/components/contacts/ContactRow';
-import { usePolling } from '@/components/courier/usePolling';
 import { RentalCard } from '@/components/rentals/RentalCard';
 import { RentalRecord } from '@/components/rentals/RentalRecord';
 import { Card } from '@/components/ui/Card';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { useLocale } from '@/hooks/useLocale';
+import { usePolling } from '@/hooks/usePolling';
 import { useStaffRentalQuery } from '@/store/endpoints/rentalDesk';
 import { RentalSteps, type RentalTask } from './RentalSteps';
 import { StepDialog } from './StepDialog';

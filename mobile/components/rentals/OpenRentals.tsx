@@ -1,7 +1,7 @@
 import { rentalMoves } from '@halbeej/core/rentals/status';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Section } from '@/components/catalogue/Section';
+import { Section } from '@/components/ui/Section';
 import { useLocale } from '@/hooks/useLocale';
 import { RentalCard } from './RentalCard';
 import { useMyRentals } from './useMyRentals';

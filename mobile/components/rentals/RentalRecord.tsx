@@ -2,8 +2,8 @@ import type { Rental } from '@halbeej/core/rentals/api';
 import { calledOff } from '@halbeej/core/rentals/status';
 import type { ReactNode } from 'react';
 import { AddressText } from '@/components/addresses/AddressText';
-import { OrderSection } from '@/components/orders/OrderSection';
 import { Card } from '@/components/ui/Card';
+import { Section } from '@/components/ui/Section';
 import { useLocale } from '@/hooks/useLocale';
 import { RentalPayment } from './RentalPayment';
 import { RentalTimeline } from './RentalTimeline';
@@ -14,20 +14,20 @@ export function RentalRecord({ rental }: { rental: Rental }): ReactNode {
   const { status, addressSnapshot } = rental;
   return (
     <>
-      <OrderSection title={t('rentals.progress')}>
+      <Section title={t('rentals.progress')}>
         <RentalTimeline status={status} events={rental.events} />
-      </OrderSection>
+      </Section>
       {!calledOff.includes(status) && (
-        <OrderSection title={t('rentals.payment')}>
+        <Section title={t('rentals.payment')}>
           <RentalPayment rental={rental} />
-        </OrderSection>
+        </Section>
       )}
       {addressSnapshot && (
-        <OrderSection title={t('rentals.address')}>
+        <Section title={t('rentals.address')}>
           <Card>
             <AddressText address={addressSnapshot} />
           </Card>
-        </OrderSection>
+        </Section>
       )}
     </>
   );

@@ -5,13 +5,13 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { ContactRow } from '@/components/contacts/ContactRow';
-import { OrderSection } from '@/components/orders/OrderSection';
 import { ProblemReports } from '@/components/tickets/ProblemReports';
 import { Card } from '@/components/ui/Card';
 import { LinkText } from '@/components/ui/LinkText';
 import { Notice } from '@/components/ui/Notice';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useDates } from '@/hooks/useDates';
 import { useLocale } from '@/hooks/useLocale';
@@ -53,7 +53,7 @@ function Details({ rental }: { rental: Rental }): ReactNode {
           </>
         )}
       </Notice>
-      <OrderSection title={t('rentals.supplier')}>
+      <Section title={t('rentals.supplier')}>
         <Card variant="gold">
           {supplier.phone ? (
             <ContactRow contact={{ name: supplier.name, phone: supplier.phone }} />
@@ -64,7 +64,7 @@ function Details({ rental }: { rental: Rental }): ReactNode {
             </View>
           )}
         </Card>
-      </OrderSection>
+      </Section>
       <RentalRecord rental={rental} />
       <ProblemReports about={{ kind: 'rental', id: rental.id }} />
       <CancelRental rental={rental} />

@@ -1,9 +1,9 @@
 import type { Rental } from '@halbeej/core/rentals/api';
-import { usePolling } from '@/components/courier/usePolling';
-import type { PagedQuery, Query } from '@/components/ui/query';
 import { useFreshOnFocus } from '@/hooks/useFreshOnFocus';
+import { usePolling } from '@/hooks/usePolling';
 import { useAppSelector } from '@/hooks/useStore';
 import { rentalsApi, useRentalQuery, useRentalsInfiniteQuery } from '@/store/endpoints/rentals';
+import type { PagedQuery, Query } from '@/store/query';
 
 const tenAtATime = { query: { limit: 10 } };
 const selectList = rentalsApi.endpoints.rentals.select(tenAtATime);

@@ -1,7 +1,7 @@
 import type { Product } from '@halbeej/core/catalogue/api';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Section } from '@/components/catalogue/Section';
+import { Section } from '@/components/ui/Section';
 import { SkeletonList } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/hooks/useLocale';

@@ -3,12 +3,12 @@ import type { Correction, ProductSearch } from '@halbeej/core/search/api';
 import { searchCards } from '@halbeej/core/search/searchCards';
 import { SECOND } from '@halbeej/core/values/time';
 import { skipToken } from '@reduxjs/toolkit/query';
-import type { PagedQuery } from '@/components/ui/query';
 import { useCurrentPrices } from '@/hooks/useCurrentPrices';
 import { useDebounced } from '@/hooks/useDebounced';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useAppSelector } from '@/hooks/useStore';
 import { useSearchResultsInfiniteQuery } from '@/store/endpoints/search';
+import type { PagedQuery } from '@/store/query';
 import { selectSavedCards } from '@/store/savedCards';
 
 export interface SearchResults {

@@ -2,7 +2,6 @@ import { type QueueView, queueViews, type TicketSummary } from '@halbeej/core/ti
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { nameOf } from '@/components/contacts/nameOf';
-import { usePolling } from '@/components/courier/usePolling';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
@@ -11,6 +10,7 @@ import { StaffCard } from '@/components/ui/StaffCard';
 import { Text } from '@/components/ui/Text';
 import { useFreshOnFocus } from '@/hooks/useFreshOnFocus';
 import { useLocale } from '@/hooks/useLocale';
+import { usePolling } from '@/hooks/usePolling';
 import { useTicketQueueInfiniteQuery } from '@/store/endpoints/tickets';
 import { DeadlinePill } from './DeadlinePill';
 import { useDeadlineRows } from './useDeadlineRows';

@@ -1,8 +1,8 @@
 import type { Ticket } from '@halbeej/core/tickets/api';
 import type { ReactNode } from 'react';
-import { OrderSection } from '@/components/orders/OrderSection';
 import { RefundCard } from '@/components/payments/RefundCard';
 import { Card } from '@/components/ui/Card';
+import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useDates } from '@/hooks/useDates';
 import { useLocale } from '@/hooks/useLocale';
@@ -12,7 +12,7 @@ export function Replies({ ticket: { replies, refund } }: { ticket: Ticket }): Re
   const dates = useDates();
   if (replies.length === 0) return null;
   return (
-    <OrderSection title={t('tickets.replies')}>
+    <Section title={t('tickets.replies')}>
       {replies.map(({ id, text, at }) => (
         <Card key={id} variant="cream">
           <Text selectable variant="large">
@@ -24,6 +24,6 @@ export function Replies({ ticket: { replies, refund } }: { ticket: Ticket }): Re
         </Card>
       ))}
       {refund && <RefundCard refund={refund} />}
-    </OrderSection>
+    </Section>
   );
 }

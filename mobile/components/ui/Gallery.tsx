@@ -65,7 +65,7 @@ export function Gallery({ paths, label, square }: Props): ReactNode {
 const styles = StyleSheet.create({
   picture: { borderRadius: radius.banner },
   // A photo that is not square leaves room at its sides, which must not show as bars.
-  square: { alignSelf: 'center', backgroundColor: 'transparent' },
+  square: { alignSelf: 'center', backgroundColor: colors.clear },
   wide: { marginHorizontal: layout.gutter },
   gallery: { paddingTop: space.md },
   thumbnails: { justifyContent: 'center', paddingTop: space.sm, paddingHorizontal: layout.gutter },

@@ -4,8 +4,8 @@ import { colors, layout, space } from '@/constants/theme';
 import { useDates } from '@/hooks/useDates';
 import { useLocale } from '@/hooks/useLocale';
 import { useSavedAt } from '@/hooks/useSavedAt';
+import type { Query } from '@/store/query';
 import { Icon } from './Icon';
-import type { Query } from './query';
 import { Row } from './Row';
 import { Text } from './Text';
 

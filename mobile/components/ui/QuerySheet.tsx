@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { Query } from './query';
+import type { Query } from '@/store/query';
 import { QueryState } from './QueryState';
 import { Sheet } from './Sheet';
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
+import type { Query } from '@/store/query';
 import { ErrorState } from './ErrorState';
-import type { Query } from './query';
 import { SkeletonList } from './Skeleton';
 
 interface Props<Data> {

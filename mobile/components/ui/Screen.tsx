@@ -5,10 +5,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, layout, space } from '@/constants/theme';
 import { ColumnContext } from '@/hooks/useContentWidth';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import type { Query } from '@/store/query';
 import { AboveKeyboard } from './AboveKeyboard';
 import { OfflineBar } from './OfflineBar';
 import { PageHeader } from './PageHeader';
-import type { Query } from './query';
 import { usePullToRefresh } from './usePullToRefresh';
 
 interface Props {

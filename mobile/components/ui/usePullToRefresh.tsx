@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
 import { colors } from '@/constants/theme';
-import type { Query } from './query';
+import type { Query } from '@/store/query';
 
 /** The spinner shows only for a pull, not for polling or other fetches in the background. */
 export function usePullToRefresh(query?: Query): ReactElement<RefreshControlProps> | undefined {

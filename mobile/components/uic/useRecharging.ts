@@ -6,7 +6,6 @@ import { SECOND } from '@halbeej/core/values/time';
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { usePay } from '@/components/payments/useOnlinePayment';
-import type { PagedQuery } from '@/components/ui/query';
 import { useFreshOnFocus } from '@/hooks/useFreshOnFocus';
 import { useIdempotencyKey } from '@/hooks/useIdempotencyKey';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
@@ -18,6 +17,7 @@ import {
 } from '@/store/endpoints/uic';
 import { asProblem } from '@/store/problem';
 import { newsAwaited } from '@/store/push';
+import type { PagedQuery } from '@/store/query';
 
 interface Recharging {
   history: PagedQuery<Recharge>;

@@ -71,9 +71,9 @@ export function VersionedEditorSheet<Values extends FieldValues, Output>({
       {isStale && readLatest && (
         <ConfirmDialog
           icon="git-merge-outline"
-          title={t('productEditor.stale.title')}
-          message={t('productEditor.stale.message')}
-          confirmLabel={t('productEditor.stale.confirm')}
+          title={t('common.stale.title')}
+          message={t('common.stale.message')}
+          confirmLabel={t('common.stale.confirm')}
           onConfirm={() => readLatest().then(catchUp)}
           onClose={() => setIsStale(false)}
         />

@@ -1,5 +1,5 @@
-import { useToast } from '@/components/ui/Toast';
 import { useProblemText } from '@/hooks/useProblemText';
+import { useToast } from './Toast';
 
 /** For a one-tap action, which has no form to show its error: a toast says how it went. */
 export function useAttempt(): <Reply>(

@@ -1,14 +1,14 @@
 import { SECOND } from '@halbeej/core/values/time';
 import { useIsFocused } from '@react-navigation/native';
 
-/** Query options for a work screen that stays open while other people change its orders. */
-export function usePolling(): {
+/** Query options that ask again while the screen is in view, for data that other people change. */
+export function usePolling(everyMs: number = 20 * SECOND): {
   pollingInterval: number;
   skipPollingIfUnfocused: true;
   refetchOnMountOrArgChange: true;
 } {
   return {
-    pollingInterval: useIsFocused() ? 20 * SECOND : 0,
+    pollingInterval: useIsFocused() ? everyMs : 0,
     skipPollingIfUnfocused: true,
     refetchOnMountOrArgChange: true,
   };

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SectionHeader } from '@/components/ui/SectionHeader';
 import { space } from '@/constants/theme';
+import { SectionHeader } from './SectionHeader';
 
 interface Props {
   title: string;
@@ -9,7 +9,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** A headed part of a product's page. */
+/** A headed part of a page. */
 export function Section({ children, ...heading }: Props): ReactNode {
   return (
     <View role="region" aria-label={heading.title} style={styles.section}>
