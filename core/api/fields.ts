@@ -88,6 +88,9 @@ export const Instant = z
   .transform((date) => date.toISOString())
   .pipe(z.string().meta({ format: 'date-time' }));
 
+/** The version of the record that an edit was made on. */
+export const Version = z.int32().min(1);
+
 export const Done = z.object({});
 
 export const Idempotent = z.looseObject({

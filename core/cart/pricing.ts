@@ -1,4 +1,5 @@
 import { unitDiscount } from '../catalogue/price';
+import { sum } from '../values/sum';
 import type { Adjustment, CartCoupon, CartProduct, CouponProblem, PricedCart } from './api';
 
 export const FREE_DELIVERY_FROM_PAISE = 49_900;
@@ -20,7 +21,7 @@ function priceLine(line: WantedLine, couponHolds: boolean): Adjustment {
 }
 
 function sumAt(lines: Adjustment[], price: keyof Adjustment & `${string}Paise`): number {
-  return lines.reduce((sum, line) => sum + line[price] * line.qty, 0);
+  return sum(lines.map((line) => line[price] * line.qty));
 }
 
 function deliveryFor(items: Adjustment[], goodsPaise: number): number {

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { because, bilingualInput, freeText, Paise, requiredText } from '../api/fields';
+import { because, bilingualInput, freeText, Paise, requiredText, Version } from '../api/fields';
 import { PicturePath } from '../media/api';
 import { Crop, Soil } from '../values/farming';
 import { Category } from './categories';
@@ -65,9 +65,6 @@ export const NewProduct = ProductFields.extend({
   stock: z.int().min(0).max(MAX_STOCK).default(0),
 }).check(withinMrp);
 export type NewProduct = z.output<typeof NewProduct>;
-
-/** The version of the record that an edit was made on. */
-export const Version = z.int32().min(1);
 
 /** It has no stock: that changes by movements, so an edit cannot bring sold units back. */
 export const ProductEdit = ProductFields.extend({ version: Version }).check(withinMrp);

@@ -1,6 +1,4 @@
-export function sum(amounts: number[]): number {
-  return amounts.reduce((total, amount) => total + amount, 0);
-}
+import { sum } from '../values/sum';
 
 /**
  * Splits paise in proportion to the weights, so that the shares add up exactly: the paise left by

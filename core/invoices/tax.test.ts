@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { MAX_PAISE } from '../api/fields';
-import { apportion, sum } from './apportion';
+import { sum } from '../values/sum';
+import { apportion } from './apportion';
 import { creditLines, invoiceLines, type TaxAmounts, type TaxLine, totalsOf } from './tax';
 
 const sold = (totalPaise: number, gstRatePct: number, hsn = '3808') => ({

@@ -1,5 +1,6 @@
 import type { Bilingual } from '../values/language';
-import { apportion, sum } from './apportion';
+import { sum } from '../values/sum';
+import { apportion } from './apportion';
 
 /** The first four always add up to the total. */
 export interface TaxAmounts {

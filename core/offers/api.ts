@@ -1,9 +1,8 @@
 import * as z from 'zod';
-import { ById, Instant } from '../api/fields';
+import { ById, Instant, Version } from '../api/fields';
 import { pageOf, PageQuery } from '../api/paging';
 import { route } from '../api/route';
 import { ProductCard } from '../catalogue/card';
-import { Version } from '../catalogue/productInput';
 import { Bilingual } from '../values/language';
 import { OfferInput } from './offerInput';
 

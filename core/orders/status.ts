@@ -47,6 +47,12 @@ export const nextStep = {
   out_for_delivery: 'delivered',
 } as const satisfies Record<OpenStatus, OrderStatus>;
 
+/** The steps that an order has yet to take if all goes well. */
+export function stepsAhead(status: OrderStatus): readonly OrderStatus[] {
+  if (status === 'pending_payment') return fulfilmentSteps;
+  return isOpen(status) ? fulfilmentSteps.slice(fulfilmentSteps.indexOf(status) + 1) : [];
+}
+
 export function buyerCanCancel(status: OrderStatus): boolean {
   return stillInShop.includes(status);
 }

@@ -1,8 +1,7 @@
 import * as z from 'zod';
-import { bilingualInput, ById, freeText, Id, Paise, requiredText } from '../api/fields';
+import { bilingualInput, ById, freeText, Id, Paise, requiredText, Version } from '../api/fields';
 import { pageOf, PageQuery } from '../api/paging';
 import { route } from '../api/route';
-import { Version } from '../catalogue/productInput';
 import { PicturePath } from '../media/api';
 import { Bilingual } from '../values/language';
 import { EquipmentType } from './equipment';

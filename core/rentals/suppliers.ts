@@ -1,9 +1,8 @@
 import * as z from 'zod';
 import { Phone } from '../accounts/api';
-import { ById, freeText, Instant, requiredText } from '../api/fields';
+import { ById, freeText, Instant, requiredText, Version } from '../api/fields';
 import { pageOf, PageQuery } from '../api/paging';
 import { route } from '../api/route';
-import { Version } from '../catalogue/productInput';
 
 export const SupplierInput = z.object({
   name: requiredText(120),

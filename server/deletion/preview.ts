@@ -1,5 +1,6 @@
 import type { Blocker, DeletionPreview } from '@halbeej/core/deletion/api';
 import { onTheRoad, type OrderStatus, stillInShop } from '@halbeej/core/orders/status';
+import { sum } from '@halbeej/core/values/sum';
 import { and, eq, inArray, isNull, ne } from 'drizzle-orm';
 import { cashCollections } from '../delivery/tables';
 import { refundablePaise } from '../orders/refund';
@@ -54,6 +55,6 @@ export async function previewDeletion(db: Db, userId: string): Promise<DeletionP
       .select()
       .from(tickets)
       .where(and(eq(tickets.userId, userId), isWaiting)),
-    owedPaise: owed.reduce((sum, refund) => sum + refund.amountPaise, 0),
+    owedPaise: sum(owed.map((refund) => refund.amountPaise)),
   };
 }

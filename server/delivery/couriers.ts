@@ -2,6 +2,7 @@ import type { Courier, EndedParcel, Round } from '@halbeej/core/delivery/api';
 import { cashToCollect } from '@halbeej/core/delivery/cash';
 import { failedDeliveryReasons } from '@halbeej/core/orders/reasons';
 import { onTheRoad, openStatuses, type OrderStatus } from '@halbeej/core/orders/status';
+import { sum } from '@halbeej/core/values/sum';
 import { DAY, istDate, istDayStart } from '@halbeej/core/values/time';
 import { and, desc, eq, exists, gte, inArray, isNull, or, type SQL, sql } from 'drizzle-orm';
 import { users } from '../accounts/tables';
@@ -71,7 +72,7 @@ export async function receiveCash(
     .set({ handedInAt: author.at, receivedById: author.id })
     .where(and(eq(cashCollections.courierId, courierId), isInHand))
     .returning();
-  const totalPaise = handedIn.reduce((sum, cash) => sum + cash.amountPaise, 0);
+  const totalPaise = sum(handedIn.map((cash) => cash.amountPaise));
   if (totalPaise !== amountPaise) throw new Refusal('cash_changed');
 }
 

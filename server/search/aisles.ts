@@ -2,6 +2,7 @@ import type { Category } from '@halbeej/core/catalogue/categories';
 import type { Condition } from '@halbeej/core/search/interpret';
 import type { Reading } from '@halbeej/core/search/readings';
 import { tag } from '@halbeej/core/search/terms';
+import { sum } from '@halbeej/core/values/sum';
 import type { Aisle } from './shelfQuery';
 import type { Vocabulary } from './vocabulary';
 
@@ -17,8 +18,6 @@ function toTsquery(category: Category, condition: Condition): string {
     terms.map((term) => quoted(term) + (isStart ? ':*' : '')).join('&');
   return condition.map((readings) => `(${[...new Set(readings.map(all))].join('|')})`).join('&');
 }
-
-const sum = (numbers: number[]): number => numbers.reduce((a, b) => a + b, 0);
 
 /** Each tier's search of one category, or null where the counts show that it would find nothing. */
 export function aislesOf(

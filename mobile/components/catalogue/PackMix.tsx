@@ -4,6 +4,7 @@ import type { ProductCard } from '@halbeej/core/catalogue/card';
 import { cheapestMix } from '@halbeej/core/catalogue/packMix';
 import { formatQuantity, packSizeIn, parsePackSize } from '@halbeej/core/catalogue/packSize';
 import type { Quantity } from '@halbeej/core/catalogue/productInput';
+import { sum } from '@halbeej/core/values/sum';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
@@ -37,7 +38,7 @@ export function PackMix({ needed, packs }: Props): ReactNode {
       maxQty: mostOf(product),
     };
   });
-  const most = choices.reduce((sum, { amount, maxQty }) => sum + amount * maxQty, 0);
+  const most = sum(choices.map(({ amount, maxQty }) => amount * maxQty));
   const mix = cheapestMix(choices, needed.amount);
 
   if (choices.length === 0) return null;
@@ -51,7 +52,7 @@ export function PackMix({ needed, packs }: Props): ReactNode {
     );
   }
 
-  const held = mix.reduce((sum, { pack, qty }) => sum + pack.amount * qty, 0);
+  const held = sum(mix.map(({ pack, qty }) => pack.amount * qty));
   // Packs that are in the cart already count, so a second tap cannot buy for the land twice.
   const missing = mix
     .map(({ pack: { product }, qty }) => ({ product, qty: qty - qtyIn(cart, product.id) }))
@@ -67,7 +68,7 @@ export function PackMix({ needed, packs }: Props): ReactNode {
             label: `${qty} × ${packSizeIn(pack.product.packSize, language)}`,
             amount: qty * pack.pricePaise,
           }))}
-        totalPaise={mix.reduce((sum, { pack, qty }) => sum + pack.pricePaise * qty, 0)}
+        totalPaise={sum(mix.map(({ pack, qty }) => pack.pricePaise * qty))}
       />
       {missing.length > 0 ? (
         <Button

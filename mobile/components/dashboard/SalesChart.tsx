@@ -1,6 +1,6 @@
 import type { Dashboard } from '@halbeej/core/dashboard/api';
-import { sum } from '@halbeej/core/invoices/apportion';
 import { formatRupees } from '@halbeej/core/values/money';
+import { sum } from '@halbeej/core/values/sum';
 import { parseISO } from 'date-fns/parseISO';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -1,6 +1,6 @@
 import type { OrderEvent } from '@halbeej/core/orders/api';
 import { isKnownReason } from '@halbeej/core/orders/reasons';
-import { stepsAhead } from '@halbeej/core/orders/timeline';
+import { stepsAhead } from '@halbeej/core/orders/status';
 import type { ReactNode } from 'react';
 import { Timeline, type TimelineStep } from '@/components/ui/Timeline';
 import { useDates } from '@/hooks/useDates';
