@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { demoProducts } from '@halbeej/dev-server/demo/landmarks';
 import { expect, test } from './support/journey';
+import { newPerson } from './support/people';
 
 const { wheatSeed, withoutHindi, seedAt150 } = demoProducts;
 
@@ -158,4 +159,18 @@ test('on a slow link, saved matches show until the server answers', async ({ app
   answer();
   await expect(notice).toBeHidden();
   await expect(card(page, 'Potato plants')).toBeVisible();
+});
+
+test('a packet added from the results is one tap from the cart', async ({ app, page, server }) => {
+  await app.signIn(await newPerson(server));
+  await app.open('/');
+  await button(page, /^Search seed/).click();
+  await page.getByRole('searchbox').fill('gehu beej');
+  await button(page, /^Add to cart/)
+    .first()
+    .click();
+  await app.checkScreen('search-added');
+
+  await button(page, 'Cart, 1').click();
+  await expect(button(page, 'Checkout')).toBeVisible();
 });

@@ -6,12 +6,14 @@ import {
 } from '@halbeej/core/search/api';
 import { type ReactNode, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { CartButton } from '@/components/catalogue/CartButton';
 import { IconButton } from '@/components/ui/IconButton';
 import { BackButton } from '@/components/ui/PageHeader';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { Text } from '@/components/ui/Text';
 import { colors, space } from '@/constants/theme';
+import { useCartCount } from '@/hooks/useCart';
 import { useDebounced } from '@/hooks/useDebounced';
 import { useLocale } from '@/hooks/useLocale';
 import { useAppDispatch } from '@/hooks/useStore';
@@ -33,6 +35,7 @@ interface Props {
 export function SearchScreen({ preset, opensOnFilters }: Props): ReactNode {
   const { query: presetQuery = '', ...presetFilters } = preset;
   const { t } = useLocale();
+  const cartCount = useCartCount();
   const dispatch = useAppDispatch();
   const [text, setText] = useState(presetQuery);
   const [filters, setFilters] = useState<ProductFilters>(presetFilters);
@@ -75,6 +78,7 @@ export function SearchScreen({ preset, opensOnFilters }: Props): ReactNode {
               count={chosen.length}
               onPress={() => setIsFiltering(true)}
             />
+            {cartCount > 0 && <CartButton />}
           </View>
           <FilterChips filters={filters} onChange={setFilters} />
           {isFiltering && (
