@@ -15,7 +15,7 @@ const addToCart = (page: Page) =>
     .click();
 const openCart = (page: Page) => button(page, /^Cart/).click();
 
-test('acceptance 1: a guest taps Add to cart, signs in, and finds it in the cart', async ({
+test('acceptance check 1: a guest taps Add to cart, signs in, and finds it in the cart', async ({
   app,
   page,
   server,
@@ -30,7 +30,7 @@ test('acceptance 1: a guest taps Add to cart, signs in, and finds it in the cart
   await expect(amountOf(page, 'Subtotal')).toHaveText('₹150');
 });
 
-test('acceptance 2: three ₹150 packets cost ₹450, ₹49 for delivery, ₹499 in all', async ({
+test('acceptance check 2: three ₹150 packets cost ₹450, ₹49 for delivery, ₹499 in all', async ({
   app,
   page,
   server,
@@ -47,7 +47,11 @@ test('acceptance 2: three ₹150 packets cost ₹450, ₹49 for delivery, ₹499
   await expect.poll(() => buyer.get('/cart')).toMatchObject({ totalPaise: 49_900 });
 });
 
-test('acceptance 3: delivery is ₹0 once the cart holds ₹600', async ({ app, page, server }) => {
+test('acceptance check 3: delivery is ₹0 once the cart holds ₹600', async ({
+  app,
+  page,
+  server,
+}) => {
   await buyerWithCart(app, server, [seed, 3]);
   await app.open('/cart');
   await expect(shown(page, 'Add ₹49 more for free delivery')).toBeVisible();

@@ -153,7 +153,7 @@ test('a PIN that the shop does not serve cannot be ordered to', async ({ app, pa
   await expect(button(page, 'Add address')).toBeVisible();
 });
 
-test('acceptance 11: offline, Home shows saved products and Place order is disabled', async ({
+test('acceptance check 11: offline, Home shows saved products and Place order is disabled', async ({
   app,
   page,
   server,

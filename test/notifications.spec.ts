@@ -18,7 +18,7 @@ async function awaitingParcel(app: Phone, server: JourneyServer) {
 
 const phonesOf = (server: JourneyServer) => expect.poll(() => server.sql('table devices'));
 
-test('acceptance 7: a push arrives on any screen, and opens the order with its code', async ({
+test('acceptance check 7: a push arrives on any screen, and opens the order with its code', async ({
   app,
   page,
   server,

@@ -18,7 +18,7 @@ async function openSheet(app: Phone, server: JourneyServer) {
   return { buyer, reference: sheet.reference, readOrder: () => buyer.get(`/orders/${id}`) };
 }
 
-test('acceptance 6: a cancelled payment fails the order, keeps the cart and says so', async ({
+test('acceptance check 6: a cancelled payment fails the order, keeps the cart and says so', async ({
   app,
   page,
   server,

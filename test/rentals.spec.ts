@@ -5,7 +5,7 @@ import { dayFromNow, newListing } from './support/rentals';
 import { amountOf, button, shown, toast } from './support/shopping';
 import { signInBySms } from './support/signInSteps';
 
-test('a guest sees the total and each refusal as they choose, and keeps the dates through sign-in', async ({
+test('acceptance check 10: a guest sees the total and each refusal as they choose rental dates', async ({
   app,
   page,
   server,

@@ -20,7 +20,7 @@ async function startPaying500(page: Page) {
   await button(page, 'Pay ₹500').click();
 }
 
-test('acceptance 9: a saved UIC shows as •••• 9012 only', async ({ app, page, server }) => {
+test('acceptance check 9: a saved UIC shows as •••• 9012 only', async ({ app, page, server }) => {
   await app.signIn(await newPerson(server));
   await app.open('/account');
   await button(page, /^UIC recharge/).click();
